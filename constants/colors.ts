@@ -1,0 +1,66 @@
+const LIGHT_COLORS = {
+  background: '#F5F3EE',
+  surface: '#FFFFFF',
+  keypad: '#E9E6DE',
+  key: '#FFFFFF',
+  text: '#14211F',
+  textSecondary: '#53615E',
+  placeholder: '#66726F',
+  divider: '#E9E6DE',
+  outline: '#828D8A',
+  accent: '#0B5F55',
+  onAccent: '#FFFFFF',
+  accentMuted: '#CFE6DF',
+  result: '#0B4740',
+  onResult: '#FFFFFF',
+  onResultSecondary: '#B9DDD4',
+  highlight: '#F6D57A',
+  onHighlight: '#2B2200',
+  warning: '#7A4B00',
+  warningMuted: '#FBEBC8',
+  danger: '#B3261E',
+  selection: '#BFE3D9',
+  onDanger: '#FFFFFF',
+  dangerMuted: '#FBE4E1',
+  toast: '#14211F',
+  onToast: '#FFFFFF',
+  toastAction: '#7AD7C4',
+  scrim: 'rgba(13, 20, 19, 0.5)',
+} as const;
+
+export type ColorRole = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorRole, string>;
+
+const DARK_COLORS: Colors = {
+  background: '#0D1413',
+  surface: '#1A2422',
+  keypad: '#141C1B',
+  key: '#273331',
+  text: '#ECF2F0',
+  textSecondary: '#A5B4B0',
+  placeholder: '#8C9B97',
+  divider: '#273331',
+  outline: '#6B7A76',
+  accent: '#7AD7C4',
+  onAccent: '#05302A',
+  accentMuted: '#1A3B36',
+  result: '#10453E',
+  onResult: '#FFFFFF',
+  onResultSecondary: '#B9DDD4',
+  highlight: '#F6D57A',
+  onHighlight: '#2B2200',
+  warning: '#F3C969',
+  warningMuted: '#3A2F12',
+  danger: '#FFB4AB',
+  selection: '#1F574E',
+  onDanger: '#410002',
+  dangerMuted: '#3F1F1C',
+  toast: '#ECF2F0',
+  onToast: '#14211F',
+  toastAction: '#0B5F55',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+export const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS } as const;
+
+export type ColorScheme = keyof typeof COLORS;
