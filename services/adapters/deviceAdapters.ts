@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
+
+import { deviceAppearance } from './deviceAppearance';
+import { deviceClipboard } from './deviceClipboard';
+import { deviceFiles } from './deviceFiles';
+import { deviceHaptics } from './deviceHaptics';
+import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
+import { deviceLifecycle } from './deviceLifecycle';
+import { deviceLocale } from './deviceLocale';
+import type { Adapters } from './types';
+
+export const deviceAdapters: Adapters = {
+  appearance: deviceAppearance,
+  clipboard: deviceClipboard,
+  clock: { getTime: () => Date.now() },
+  files: deviceFiles,
+  haptics: deviceHaptics,
+  hardwareKeyboard: createDeviceHardwareKeyboard(),
+  idGenerator: { createId: randomUUID },
+  lifecycle: deviceLifecycle,
+  locale: deviceLocale,
+  screenReader: {
+    // Without `queue`, VoiceOver's echo of the pressed key and the announcement cut each other off.
+    announce: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+  },
+  storage: AsyncStorage,
+};

@@ -1,0 +1,109 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { type DateFieldId, type FieldId, getDateInput, type RowId } from './calculatorState';
+import { type AgeInput, calculateAgeResult, type ValidAgeResult } from '../../domain/ageResult';
+import { type DateInput, parseDateInput, type ParsedInput } from '../../domain/dateInput';
+import {
+  type GestationalAge,
+  type GestationalAgeInput,
+  getDueDate,
+  parseGestationalAgeInput,
+} from '../../domain/gestationalAge';
+import { formatRuleLabel } from '../../domain/ruleLabel';
+import { areRulesEqual, type Rules } from '../../domain/rules';
+import type { RootState } from '../storeTypes';
+import { selectCases, selectSettingsRules } from '../userData/userDataSelectors';
+
+export interface RowCalculation {
+  input: AgeInput;
+  result: ValidAgeResult;
+}
+
+export const selectFocusedFieldId = (state: RootState): FieldId => state.calculator.focusedFieldId;
+export const selectIsPretermEnabled = (state: RootState): boolean =>
+  state.calculator.isPretermEnabled;
+export const selectGestationalAgeInput = (state: RootState): GestationalAgeInput =>
+  state.calculator.gestationalAge;
+
+/** The stored copy of the open case. It is null once that case is deleted or has expired. */
+export const selectOpenCase = createSelector(
+  [selectCases, (state: RootState) => state.calculator.openCase?.id],
+  (cases, openCaseId) => cases.find(({ id }) => id === openCaseId) ?? null,
+);
+
+export function selectOpenCaseCode(state: RootState): string | null {
+  return selectOpenCase(state)?.code ?? null;
+}
+
+export function selectActiveRules(state: RootState): Rules {
+  const caseRules = selectOpenCase(state) && state.calculator.openCase?.rules;
+  return caseRules ?? selectSettingsRules(state);
+}
+
+export function selectHasDifferentCaseRules(state: RootState): boolean {
+  return !areRulesEqual(selectActiveRules(state), selectSettingsRules(state));
+}
+
+/** Returns a new array on each call; subscribe with `shallowEqual`. */
+export function selectRowIds(state: RootState): RowId[] {
+  return state.calculator.testRows.map(({ id }) => id);
+}
+
+/** The focused test date row, or the first row while another field has focus. */
+export function selectCurrentRowId({ calculator }: RootState): RowId {
+  const { focusedFieldId, testRows } = calculator;
+  return typeof focusedFieldId === 'number' ? focusedFieldId : (testRows[0]?.id ?? 0);
+}
+
+export function selectDateInput(state: RootState, fieldId: DateFieldId): DateInput {
+  return getDateInput(state.calculator, fieldId);
+}
+
+export const selectParsedDate = createSelector([selectDateInput], parseDateInput);
+
+/** The value is null while Preterm is off. */
+export const selectParsedGestationalAge = createSelector(
+  [selectIsPretermEnabled, selectGestationalAgeInput],
+  (isPretermEnabled, input): ParsedInput<GestationalAge | null> =>
+    isPretermEnabled ? parseGestationalAgeInput(input) : { status: 'valid', value: null },
+);
+
+export function selectParsedBirthDate(state: RootState): ReturnType<typeof parseDateInput> {
+  return selectParsedDate(state, 'birthDate');
+}
+
+export const selectDueDate = createSelector(
+  [selectParsedBirthDate, selectParsedGestationalAge],
+  (birthDate, gestationalAge) =>
+    birthDate.status === 'valid' && gestationalAge.status === 'valid' && gestationalAge.value
+      ? getDueDate(birthDate.value, gestationalAge.value)
+      : null,
+);
+
+/** Null unless every field that the row depends on is valid. */
+export const selectRowCalculation = createSelector(
+  [selectParsedBirthDate, selectParsedDate, selectParsedGestationalAge, selectActiveRules],
+  (birthDate, testDate, gestationalAge, rules): RowCalculation | null => {
+    if (
+      birthDate.status !== 'valid' ||
+      testDate.status !== 'valid' ||
+      gestationalAge.status !== 'valid'
+    )
+      return null;
+    const input = {
+      birthDate: birthDate.value,
+      testDate: testDate.value,
+      gestationalAge: gestationalAge.value,
+      rules,
+    };
+    const result = calculateAgeResult(input);
+    return result.kind === 'beforeBirth' ? null : { input, result };
+  },
+);
+
+export function selectRowRuleLabel(state: RootState, rowId: RowId): string {
+  return (
+    selectRowCalculation(state, rowId)?.result.ruleLabel ??
+    formatRuleLabel(selectActiveRules(state))
+  );
+}
