@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { AppNavigator } from '../components/shell/AppNavigator';
+import { StatusEffects } from '../components/shell/StatusEffects';
+
+export { ErrorScreen as ErrorBoundary } from '../components/shell/ErrorScreen';
+
+// A deep link opens above the Calculator, so every screen has somewhere to go back to.
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <>
+      <AppNavigator />
+      <StatusEffects />
+    </>
+  );
+}

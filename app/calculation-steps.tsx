@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { useRowIdParam } from '../components/shell/navigation';
+import { CalculationStepsSheet } from '../components/steps/CalculationSteps';
+
+export default function CalculationStepsRoute(): ReactNode {
+  return <CalculationStepsSheet rowId={useRowIdParam()} />;
+}

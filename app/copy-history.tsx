@@ -1,0 +1,1 @@
+export { CopyHistoryScreen as default } from '../components/copy/CopyHistoryScreen';

@@ -1,0 +1,1 @@
+export { DefaultFormatSheet as default } from '../components/copy/DefaultFormatSheet';

@@ -1,0 +1,1 @@
+export { SaveCaseSheet as default } from '../components/cases/SaveCaseSheet';

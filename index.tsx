@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from './components/shell/AppProviders';
+import { deviceAdapters } from './services/adapters/deviceAdapters';
+
+const routeContext = require.context('./app');
+
+function App(): ReactNode {
+  return (
+    <AppProviders adapters={deviceAdapters}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}
+
+registerRootComponent(App);
