@@ -52,7 +52,7 @@ const DARK_COLORS: Colors = {
   warning: '#F3C969',
   warningMuted: '#3A2F12',
   danger: '#FFB4AB',
-  selection: '#1F574E',
+  selection: '#174B43',
   onDanger: '#410002',
   dangerMuted: '#3F1F1C',
   toast: '#ECF2F0',

@@ -5,18 +5,39 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-/** Text that wraps. It follows the system text size without a limit. */
-export const TEXT_VARIANTS = {
-  title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 21, lineHeight: 28, letterSpacing: -0.3 },
-  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
-  bodyStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 19 },
-  labelStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 19 },
-  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
-  captionStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
-} as const;
+export type TextVariant =
+  'title' | 'body' | 'bodyStrong' | 'label' | 'labelStrong' | 'caption' | 'captionStrong';
 
-export type TextVariant = keyof typeof TEXT_VARIANTS;
+interface TextMetrics {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+function createTextVariants(scale: number): Record<TextVariant, TextMetrics> {
+  const createMetrics = (
+    weight: FontWeight,
+    fontSize: number,
+    lineHeight: number,
+  ): TextMetrics => ({
+    fontFamily: FONT_FAMILIES[weight],
+    fontSize: Math.round(fontSize * scale),
+    lineHeight: Math.round(lineHeight * scale),
+  });
+  return {
+    title: createMetrics('semiBold', 21, 28),
+    body: createMetrics('regular', 16, 22),
+    bodyStrong: createMetrics('semiBold', 16, 22),
+    label: createMetrics('regular', 14, 19),
+    labelStrong: createMetrics('semiBold', 14, 19),
+    caption: createMetrics('regular', 13, 18),
+    captionStrong: createMetrics('semiBold', 13, 18),
+  };
+}
+
+/** Text that wraps. It follows the system text size without a limit. */
+export const TEXT_VARIANTS = createTextVariants(1);
+export const TABLET_TEXT_VARIANTS = createTextVariants(1.25);
 
 /** Text that stays on one line. It follows the system text size as far as its space allows. */
 export const FITTED_FONT_SIZES = {

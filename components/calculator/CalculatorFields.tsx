@@ -17,7 +17,7 @@ import { useAppSelector } from '../../services/store/hooks';
 import { StorageBanner } from '../shell/StorageBanner';
 
 export function CalculatorFields(): ReactNode {
-  const { hasTwoColumns, actionsPosition } = useCalculatorLayout();
+  const { hasPinnedNotice, hasTwoColumns, actionsPosition } = useCalculatorLayout();
   const rowIds = useAppSelector(selectRowIds, shallowEqual);
   const singleRowId = rowIds.length === 1 ? rowIds[0] : undefined;
   const compactRows =
@@ -30,8 +30,8 @@ export function CalculatorFields(): ReactNode {
     <View style={styles.columns}>
       <RevealScrollView>
         <StorageBanner />
-        {actionsPosition !== 'pinned' && <CaseRulesNotice />}
-        <BirthCard />
+        {!hasPinnedNotice && <CaseRulesNotice />}
+        <BirthCard isStretched={hasTwoColumns && singleRowId !== undefined} />
         {singleRowId !== undefined && (
           <SingleTestCard rowId={singleRowId} hasResultPanel={!hasTwoColumns} />
         )}

@@ -26,14 +26,14 @@ const LINKS = [
 
 export function CalculatorHeader(): ReactNode {
   const colors = useColors();
-  const { isShort, actionsPosition, headerScale } = useCalculatorLayout();
+  const { isDense, hasTwoColumns, actionsPosition, headerScale } = useCalculatorLayout();
   const caseCode = useAppSelector(selectOpenCaseCode);
   const hasDifferentRules = useAppSelector(selectHasDifferentCaseRules);
   const caseTone = TONES[hasDifferentRules ? 'warning' : 'secondary'];
   const labelSize = FITTED_FONT_SIZES.headerLabel * headerScale;
 
   return (
-    <View style={[styles.header, { minHeight: isShort ? 48 : 56 * headerScale }]}>
+    <View style={[styles.header, { minHeight: isDense ? 48 : 56 * headerScale }]}>
       <View style={styles.titleGroup}>
         <FittedText
           role="heading"
@@ -50,7 +50,7 @@ export function CalculatorHeader(): ReactNode {
           </View>
         )}
       </View>
-      {isShort && (
+      {hasTwoColumns && (
         <ToastOutlet
           style={styles.toast}
           fallback={actionsPosition === 'header' && <CalculatorActions />}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADII.badge,
   },
-  toast: { flex: 1, paddingVertical: 2 },
+  toast: { flex: 1, maxWidth: 520, paddingVertical: 2 },
   links: { flexDirection: 'row', marginRight: -SPACING.xs },
   link: {
     minWidth: 50,

@@ -12,6 +12,8 @@ import { ToastOutlet } from '../shell/ToastOutlet';
 import { HardwareKeys } from './keypad/HardwareKeys';
 import { Keypad } from './keypad/Keypad';
 import { SPACING } from '../../constants/spacing';
+import { LARGE_TEXT_SCALE } from '../../constants/typography';
+import { TabletTextContext } from '../ui/AppText';
 
 export function CalculatorScreen(): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
@@ -26,17 +28,19 @@ export function CalculatorScreen(): ReactNode {
 
   return (
     <CalculatorLayoutContext value={layout}>
-      <View style={[styles.content, { width: layout.contentWidth, paddingTop: top }]}>
-        <CalculatorHeader />
-        {layout.actionsPosition === 'pinned' && <CaseRulesNotice style={styles.notice} />}
-        <CalculatorFields />
-        {!layout.isShort && <ToastOutlet style={styles.pinned} />}
-        {layout.actionsPosition === 'pinned' && (
-          <View style={[styles.pinned, styles.centered, { width: layout.keypadWidth }]}>
-            <CalculatorActions />
-          </View>
-        )}
-      </View>
+      <TabletTextContext value={layout.isTablet && fontScale <= LARGE_TEXT_SCALE}>
+        <View style={[styles.content, { width: layout.contentWidth, paddingTop: top }]}>
+          <CalculatorHeader />
+          {layout.hasPinnedNotice && <CaseRulesNotice style={styles.notice} />}
+          <CalculatorFields />
+          {!layout.hasTwoColumns && <ToastOutlet style={styles.pinned} />}
+          {layout.actionsPosition === 'pinned' && (
+            <View style={[styles.pinned, styles.centered, { width: layout.keypadWidth }]}>
+              <CalculatorActions />
+            </View>
+          )}
+        </View>
+      </TabletTextContext>
       <Keypad />
       <HardwareKeys />
       <CalculatorAnnouncer />

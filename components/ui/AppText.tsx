@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from './theme';
 import type { ColorRole } from '../../constants/colors';
-import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { TABLET_TEXT_VARIANTS, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -12,6 +12,11 @@ interface AppTextProps extends TextProps {
 
 export const textStyles = StyleSheet.create(TEXT_VARIANTS);
 
+const tabletTextStyles = StyleSheet.create(TABLET_TEXT_VARIANTS);
+
+/** Selects the larger variants, for text beside the Calculator's tablet-sized digits. */
+export const TabletTextContext = createContext(false);
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -19,5 +24,6 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
-  return <Text {...textProps} style={[textStyles[variant], { color: colors[color] }, style]} />;
+  const styles = use(TabletTextContext) ? tabletTextStyles : textStyles;
+  return <Text {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
 }

@@ -1,8 +1,11 @@
 import { Dimensions } from 'react-native';
 
+// Creates the CSS rules of the text variants before they are scaled.
+import '../../components/ui/AppText';
+
 /**
- * Emulates the system text size, which react-native-web fixes at 1. Call it once, after the text
- * styles are created. `FittedText` and icons have inline sizes, so they stay unscaled as on a phone.
+ * Emulates the system text size, which react-native-web fixes at 1. Call it once, at startup.
+ * `FittedText` and icons have inline sizes, so they stay unscaled as on a phone.
  */
 export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);

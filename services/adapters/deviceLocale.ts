@@ -18,10 +18,9 @@ function getDateOrderForTag(languageTag: string): DateOrder {
 
 export const deviceLocale: Locale = {
   getDateOrder() {
-    const [{ languageTag, languageCode, regionCode }] = getLocales();
+    const [{ languageCode, regionCode }] = getLocales();
     // iOS formats dates by its Region setting, which can differ from the region in `languageTag`.
-    return getDateOrderForTag(
-      languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag,
-    );
+    const language = languageCode ?? 'en';
+    return getDateOrderForTag(regionCode ? `${language}-${regionCode}` : language);
   },
 };

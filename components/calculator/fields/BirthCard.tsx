@@ -22,7 +22,7 @@ import { GestationRow } from './GestationRow';
 
 const CARD_FIELD_IDS = ['birthDate', 'weeks', 'days'] as const;
 
-export function BirthCard(): ReactNode {
+export function BirthCard({ isStretched }: { isStretched: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const { cardPadding, isStacked } = useCalculatorLayout();
   const isToggleBelow = useIsLargeText() && isStacked;
@@ -43,7 +43,12 @@ export function BirthCard(): ReactNode {
   }, [focusedFieldId, revealViews]);
 
   return (
-    <Card ref={cardRef} isFocused={focusedFieldId !== undefined} hasError={hasError}>
+    <Card
+      ref={cardRef}
+      isFocused={focusedFieldId !== undefined}
+      hasError={hasError}
+      style={isStretched && styles.stretched}
+    >
       <View style={!isToggleBelow && styles.row}>
         <DateField
           fieldId="birthDate"
@@ -69,7 +74,8 @@ export function BirthCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  inlineField: { flex: 1, paddingRight: 0 },
+  stretched: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  inlineField: { flex: 1, justifyContent: 'center', paddingRight: 0 },
   toggleRow: { flexDirection: 'row', justifyContent: 'space-between' },
 });

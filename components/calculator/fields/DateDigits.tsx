@@ -45,7 +45,7 @@ export function DateDigits({ input, cursor, dateOrder, fontSize }: DateDigitsPro
               aria-hidden
               fontSize={fontSize}
               weight="regular"
-              color={isSegmentComplete(input, segment) ? 'text' : 'placeholder'}
+              color={isSegmentComplete(input, segment) ? 'text' : 'textSecondary'}
               style={styles.separator}
             >
               /

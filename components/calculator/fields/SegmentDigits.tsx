@@ -49,7 +49,11 @@ export const SegmentDigits = memo(function SegmentDigits({
           {digits}
         </FittedText>
         {hasCaret && <View style={styles.caret} />}
-        <FittedText fontSize={fontSize} weight="regular" color="placeholder">
+        <FittedText
+          fontSize={fontSize}
+          weight="regular"
+          color={isEditable ? 'textSecondary' : 'placeholder'}
+        >
           {placeholder}
         </FittedText>
       </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII } from '../../../constants/spacing';
 import { createStylesHook } from '../../ui/theme';
-import { KEY_GAP, useCalculatorLayout } from '../calculatorLayout';
+import { useCalculatorLayout } from '../calculatorLayout';
 import { KeypadKey } from './KeypadKey';
 
 const FOUR_ROW_GRID = {
@@ -28,12 +28,12 @@ const TWO_ROW_GRID = {
 export const Keypad = memo(function Keypad(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isShort, keyHeight, keypadWidth } = useCalculatorLayout();
+  const { isDense, isShort, keyGap, keyHeight, keypadWidth } = useCalculatorLayout();
 
   const { columnCount, rows } = isShort ? TWO_ROW_GRID : FOUR_ROW_GRID;
-  const keyWidth = (keypadWidth - (columnCount - 1) * KEY_GAP) / columnCount;
-  const actionKeyHeight = isShort ? keyHeight : 2 * keyHeight + KEY_GAP;
-  const padding = isShort ? 6 : 10;
+  const keyWidth = (keypadWidth - (columnCount - 1) * keyGap) / columnCount;
+  const actionKeyHeight = isShort ? keyHeight : 2 * keyHeight + keyGap;
+  const padding = isDense ? 6 : 10;
 
   return (
     <View
@@ -41,19 +41,19 @@ export const Keypad = memo(function Keypad(): ReactNode {
       aria-label="Keypad"
       style={[
         styles.keypad,
-        { paddingTop: padding, paddingBottom: Math.max(insets.bottom, padding) },
+        { gap: keyGap, paddingTop: padding, paddingBottom: Math.max(insets.bottom, padding) },
       ]}
     >
-      <View style={styles.column}>
+      <View style={{ gap: keyGap }}>
         {rows.map((keyNames) => (
-          <View key={keyNames.join()} style={styles.row}>
+          <View key={keyNames.join()} style={[styles.row, { gap: keyGap }]}>
             {keyNames.map((name) => (
               <KeypadKey key={name} name={name} width={keyWidth} height={keyHeight} />
             ))}
           </View>
         ))}
       </View>
-      <View style={styles.column}>
+      <View style={{ gap: keyGap }}>
         <KeypadKey name="Today" width={keyWidth} height={actionKeyHeight} />
         <KeypadKey name="Next" width={keyWidth} height={actionKeyHeight} />
       </View>
@@ -65,11 +65,9 @@ const useStyles = createStylesHook((colors) => ({
   keypad: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: KEY_GAP,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.keypad,
   },
-  column: { gap: KEY_GAP },
-  row: { flexDirection: 'row', gap: KEY_GAP },
+  row: { flexDirection: 'row' },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../../../constants/spacing';
 import { FITTED_FONT_SIZES } from '../../../constants/typography';
@@ -54,6 +54,7 @@ export function KeypadKey({ name, width, height }: KeypadKeyProps): ReactNode {
   const colors = useColors();
   const dispatch = useAppDispatch();
   const overlayOpacity = useSharedValue(0);
+  const overlayStyle = useAnimatedStyle(() => ({ opacity: overlayOpacity.get() }));
   const { command, background, foreground } = getKeyDefinition(name);
 
   const activateKey = (): void => dispatch(pressTouchKey(command));
@@ -77,7 +78,7 @@ export function KeypadKey({ name, width, height }: KeypadKeyProps): ReactNode {
         style={[styles.key, { width, height, backgroundColor: colors[background] }]}
       >
         <Animated.View
-          style={[styles.overlay, { backgroundColor: colors[foreground], opacity: overlayOpacity }]}
+          style={[styles.overlay, { backgroundColor: colors[foreground] }, overlayStyle]}
         />
         <KeyLabel name={name} width={width} />
       </View>

@@ -21,16 +21,23 @@ interface ResultPanelProps {
   resultRef?: Ref<View>;
 }
 
+const COPY_BUTTON_SIZE = 56;
+const DENSE_RESULT_SCALE = 0.88;
+const TABLET_RESULT_SCALE = 1.4;
+
 export function ResultPanel({ rowId, resultRef }: ResultPanelProps): ReactNode {
   const styles = useStyles();
-  const { cardContentWidth, cardPadding, displayScale, isStacked } = useCalculatorLayout();
+  const { cardContentWidth, cardPadding, displayScale, isDense, isStacked, isTablet } =
+    useCalculatorLayout();
   const rowResult = useRowResult(rowId);
   const copyGestures = useCopyGestures(rowId);
   const hint = useAppSelector((state) => selectMissingInputHint(state, rowId));
 
   const { hasResult, note, wordedValue, spokenLabel } = rowResult;
   const secondaryColor = hasResult ? 'onResultSecondary' : 'textSecondary';
-  const copyButtonSize = cardContentWidth > 400 ? 72 : 56;
+  const phoneScale = isDense ? DENSE_RESULT_SCALE : 1;
+  const resultScale = isTablet ? TABLET_RESULT_SCALE : phoneScale;
+  const copyButtonSize = COPY_BUTTON_SIZE * resultScale;
 
   return (
     <View
@@ -51,14 +58,14 @@ export function ResultPanel({ rowId, resultRef }: ResultPanelProps): ReactNode {
             <ResultValue
               rowResult={rowResult}
               prefix={rowResult.qualifier}
-              preferredSize={FITTED_FONT_SIZES.result * displayScale}
+              preferredSize={FITTED_FONT_SIZES.result * displayScale * resultScale}
               maxWidth={cardContentWidth - copyButtonSize - SPACING.sm}
               color="onResult"
             />
           </Touchable>
           <CopyButton {...copyGestures} size={copyButtonSize} disabled={!hasResult} />
         </View>
-        <AppText aria-hidden={hasResult} color="onResult">
+        <AppText aria-hidden={hasResult && note === null} color="onResult">
           {hasResult ? (
             (note ?? wordedValue)
           ) : (
