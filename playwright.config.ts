@@ -18,6 +18,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 30_000,
     permissions: ['clipboard-read', 'clipboard-write'],
   },
   webServer: { command: `npm run serve:preview -- --port ${port}`, url: baseURL },
@@ -30,6 +31,6 @@ export default defineConfig({
       timeout: 180_000,
       use: { deviceScaleFactor: 2 },
     },
-    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.browser.ts', timeout: 600_000 },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.browser.ts', timeout: 240_000 },
   ],
 });

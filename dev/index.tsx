@@ -11,31 +11,29 @@ import { emulateFontScale } from './browser/emulateFontScale';
 import { AppProviders } from '../components/shell/AppProviders';
 import { SheetPresentationContext } from '../components/shell/SheetPresentationContext';
 import { deviceAdapters } from '../services/adapters/deviceAdapters';
+import { createAppStore } from '../services/store/createAppStore';
 
+const isBrowser = Platform.OS === 'web';
+const adapters = isBrowser ? browserAdapters : deviceAdapters;
+const store = createAppStore(adapters);
 const routeContext = require.context('../app');
 
-function PhoneApp(): ReactNode {
+function DevApp(): ReactNode {
+  const routes = <ExpoRoot context={routeContext} />;
   return (
-    <AppProviders adapters={deviceAdapters}>
-      <ExpoRoot context={routeContext} />
+    <AppProviders adapters={adapters} store={store}>
+      {isBrowser ? (
+        <SheetPresentationContext value={browserSheetPresentation}>
+          {routes}
+        </SheetPresentationContext>
+      ) : (
+        routes
+      )}
     </AppProviders>
   );
 }
 
-function BrowserApp(): ReactNode {
-  return (
-    <AppProviders adapters={browserAdapters}>
-      <SheetPresentationContext value={browserSheetPresentation}>
-        <ExpoRoot context={routeContext} />
-      </SheetPresentationContext>
-    </AppProviders>
-  );
-}
+const fontScale = isBrowser && new URLSearchParams(window.location.search).get('fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
-if (Platform.OS === 'web') {
-  const fontScale = new URLSearchParams(window.location.search).get('fontScale');
-  if (fontScale) emulateFontScale(Number(fontScale));
-  registerRootComponent(BrowserApp);
-} else {
-  registerRootComponent(PhoneApp);
-}
+registerRootComponent(DevApp);

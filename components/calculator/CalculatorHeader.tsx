@@ -64,7 +64,7 @@ export function CalculatorHeader(): ReactNode {
             onPress={() => router.navigate(pathname)}
             style={styles.link}
           >
-            <Icon name={icon} size={22 * headerScale} />
+            <Icon isFixedSize name={icon} size={22 * headerScale} />
             <FittedText fontSize={labelSize} weight="regular" color="textSecondary">
               {label}
             </FittedText>

@@ -6,7 +6,7 @@ import { formatCount } from '../../services/domain/numberFormat';
 import { countDaysUntilExpiry } from '../../services/domain/retention';
 import { formatCaseBirthDate, type SavedCase } from '../../services/domain/savedCase';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
-import { openCase } from '../../services/store/userData/caseThunks';
+import { loadCaseWithUndo } from '../../services/store/userData/caseThunks';
 import { selectDateOrder } from '../../services/store/userData/userDataSelectors';
 import { returnToCalculator } from '../shell/navigation';
 import { ListRow } from '../ui/ListRow';
@@ -34,6 +34,11 @@ export const CaseRow = memo(function CaseRow({
   const dispatch = useAppDispatch();
   const dateOrder = useAppSelector(selectDateOrder);
   const remainingDays = countDaysUntilExpiry(savedCase, now);
+  // No-break spaces keep the count in one piece when the line wraps.
+  const testDateCount = formatCount(savedCase.testDates.length, 'test date').replaceAll(
+    ' ',
+    '\u00A0',
+  );
   const requestDelete = (): void => onDelete(savedCase);
   return (
     <SwipeToDelete
@@ -44,7 +49,7 @@ export const CaseRow = memo(function CaseRow({
         <ListRow
           title={savedCase.code}
           titleVariant="bodyStrong"
-          subtitle={`Born ${formatCaseBirthDate(savedCase, dateOrder)} · ${formatCount(savedCase.testDates.length, 'test date')}`}
+          subtitle={`Born ${formatCaseBirthDate(savedCase, dateOrder)} · ${testDateCount}`}
           badge={{
             label: `${formatCount(remainingDays, 'day')} left`,
             tone: remainingDays <= EXPIRY_WARNING_DAYS ? 'warning' : 'secondary',
@@ -52,7 +57,7 @@ export const CaseRow = memo(function CaseRow({
           icon="chevron-forward"
           secondaryAction={{ label: 'Delete case', onActivate: requestDelete }}
           onPress={() => {
-            dispatch(openCase(savedCase));
+            dispatch(loadCaseWithUndo(savedCase));
             returnToCalculator();
           }}
         />

@@ -31,7 +31,12 @@ const NAVIGATION_THEMES = {
 export function AppNavigator(): ReactNode {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
-  const sheetOptions = { ...use(SheetPresentationContext).screenOptions, headerShown: false };
+  const sheetOptions = {
+    // On iOS 26 a sheet is otherwise transparent, which would void the tested contrast.
+    contentStyle: { backgroundColor: colors.background },
+    ...use(SheetPresentationContext).screenOptions,
+    headerShown: false,
+  };
   return (
     <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>
       <Stack

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
@@ -11,12 +11,14 @@ import { AppTheme } from './AppTheme';
 import { SplashGate } from './SplashGate';
 import { FONT_FAMILIES } from '../../constants/typography';
 import type { Adapters } from '../../services/adapters/types';
-import { createAppStore } from '../../services/store/createAppStore';
+import type { AppStore } from '../../services/store/createAppStore';
 import { launchApp, resumeApp } from '../../services/store/lifecycleThunks';
 import { AnnounceContext } from '../ui/useAnnouncement';
 
 interface AppProvidersProps {
   adapters: Adapters;
+  /** Created outside React, so the calculation survives when Android recreates the activity. */
+  store: AppStore;
   children: ReactNode;
 }
 
@@ -26,8 +28,7 @@ const FONT_SOURCES = {
   ...Ionicons.font,
 };
 
-export function AppProviders({ adapters, children }: AppProvidersProps): ReactNode {
-  const [store] = useState(() => createAppStore(adapters));
+export function AppProviders({ adapters, store, children }: AppProvidersProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
 
   useEffect(() => {

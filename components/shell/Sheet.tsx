@@ -32,7 +32,8 @@ export function Sheet({ title, headerAccessory, footer, children }: SheetProps):
 
   const freeHeight = windowHeight - insets.top - insets.bottom - keyboardHeight - SPACING.md;
   const maxHeight = Math.min(freeHeight, MAX_SHEET_HEIGHT);
-  const paddingBottom = keyboardHeight > 0 ? SPACING.sm : Math.max(insets.bottom, SPACING.lg);
+  // An iOS sheet adds the bottom inset itself. Android expects it, also above the keyboard.
+  const paddingBottom = Platform.OS === 'ios' ? SPACING.lg : insets.bottom + SPACING.md;
 
   // On iOS, react-native-screens stretches a scroll view over the footer if it is a direct child or
   // a first descendant of the sheet. The two `collapsable={false}` views prevent both.

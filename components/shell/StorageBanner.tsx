@@ -13,7 +13,7 @@ import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 
 const READ_FAILURE_TITLE = 'Saved data could not be opened';
-const READ_ONLY_NOTE = 'Default rules apply, and nothing is saved.';
+const READ_ONLY_NOTE = 'Your saved rules are not in use, and nothing is saved.';
 
 export const STORAGE_PROBLEM_TEXTS: Record<StorageProblem, { title: string; message: string }> = {
   unreadable: {

@@ -3,7 +3,10 @@ import type { TextInput } from 'react-native';
 
 import { TokenGrid } from './TokenGrid';
 import { MAX_TEMPLATE_PATTERN_LENGTH } from '../../constants/limits';
+import { getDisabledReason } from '../../services/domain/copyOption';
 import { findUnknownTokens } from '../../services/domain/templatePattern';
+import { selectPreviewContext } from '../../services/store/copy/copySelectors';
+import { useAppSelector } from '../../services/store/hooks';
 import { AnnouncedNotice } from '../ui/AnnouncedNotice';
 import { TextField } from '../ui/TextField';
 
@@ -27,6 +30,7 @@ function getUnknownTokenWarning(pattern: string): string | null {
 }
 
 export function PatternEditor({ pattern, error, onChange }: PatternEditorProps): ReactNode {
+  const previewContext = useAppSelector(selectPreviewContext);
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<Selection>({ start: pattern.length, end: pattern.length });
   // Set only after an insertion: a selection that is always controlled lags behind fast typing.
@@ -63,6 +67,7 @@ export function PatternEditor({ pattern, error, onChange }: PatternEditorProps):
         }}
       />
       <AnnouncedNotice tone="warning" title={getUnknownTokenWarning(pattern)} />
+      <AnnouncedNotice tone="warning" title={getDisabledReason(pattern, previewContext)} />
       <TokenGrid onInsert={insertToken} />
     </>
   );

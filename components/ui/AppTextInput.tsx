@@ -25,7 +25,7 @@ export function AppTextInput({
       autoCorrect={false}
       spellCheck={false}
       importantForAutofill="no"
-      disableFullscreenUI
+
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.accent}
       {...inputProps}

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useColors } from './theme';
 import type { ColorRole } from '../../constants/colors';
@@ -10,9 +11,20 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorRole;
+  /** For a `size` that already includes the system font scale. */
+  isFixedSize?: boolean;
 }
 
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+const MAX_ICON_SCALE = 1.4;
+
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  isFixedSize = false,
+}: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  const { fontScale } = useWindowDimensions();
+  const scale = isFixedSize ? 1 : Math.min(fontScale, MAX_ICON_SCALE);
+  return <Ionicons aria-hidden name={name} size={size * scale} color={colors[color]} />;
 }

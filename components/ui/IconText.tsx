@@ -20,7 +20,7 @@ export function IconText({ icon, variant, color, children }: IconTextProps): Rea
   return (
     <View style={styles.row}>
       <View style={[styles.icon, { height: lineHeight * fontScale }]}>
-        <Icon name={icon} size={Math.min(fontSize * fontScale, 22) + 2} color={color} />
+        <Icon name={icon} size={fontSize + 2} color={color} />
       </View>
       <AppText variant={variant} color={color} style={styles.text}>
         {children}

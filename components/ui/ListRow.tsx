@@ -12,7 +12,7 @@ import type { TextVariant } from '../../constants/typography';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'secondaryAction'
+  'onPress' | 'disabled' | 'secondaryAction'
 > {
   title: string;
   titleVariant?: TextVariant;

@@ -35,7 +35,11 @@ export function Notice({ tone, title, message, style, children }: NoticeProps): 
           </AppText>
         )}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, message !== undefined && styles.actionsUnderText]}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -58,5 +62,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   longText: { flexBasis: '100%', paddingVertical: 6 },
+  actionsUnderText: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 6 },
 });

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../constants/spacing';
 
 interface ToastProps {
@@ -17,15 +18,20 @@ interface ToastProps {
 
 export function Toast({ message, isError = false, onUndo, onDismiss }: ToastProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const textColor = isError ? 'onDanger' : 'onToast';
   return (
     <View style={[styles.toast, isError && styles.errorToast]}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'onDanger' : 'toastAction'}
-      />
+      {!isLargeText && (
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'onDanger' : 'toastAction'}
+        />
+      )}
       <AppText
         variant="labelStrong"
-        color={isError ? 'onDanger' : 'onToast'}
+        color={textColor}
+        numberOfLines={isError ? undefined : 2}
         style={styles.message}
       >
         {message}
@@ -37,11 +43,11 @@ export function Toast({ message, isError = false, onUndo, onDismiss }: ToastProp
           </AppText>
         </Touchable>
       )}
-      {isError && (
+      {(isError || onUndo) && (
         <IconButton
           icon="close"
           accessibilityLabel="Dismiss"
-          color="onDanger"
+          color={textColor}
           onPress={onDismiss}
         />
       )}
@@ -60,5 +66,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   errorToast: { backgroundColor: colors.danger },
   message: { flex: 1, padding: SPACING.sm },
-  undoButton: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.lg },
+  undoButton: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
 }));

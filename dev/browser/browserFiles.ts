@@ -7,7 +7,7 @@ function createPickedFile(file: File): PickedFile {
     name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    deleteCachedCopy: () => undefined,
+    deleteCachedCopy: async () => undefined,
   };
 }
 

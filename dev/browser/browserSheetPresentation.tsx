@@ -33,7 +33,7 @@ function SheetContainer({ children }: { children: ReactNode }): ReactNode {
 
 /** Draws what a phone draws natively: the dimmed background, the sheet and its grabber. */
 export const browserSheetPresentation: SheetPresentation = {
-  screenOptions: { presentation: 'transparentModal' },
+  screenOptions: { presentation: 'transparentModal', contentStyle: null },
   Container: SheetContainer,
 };
 

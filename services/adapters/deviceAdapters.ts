@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { deviceAppearance } from './deviceAppearance';
 import { deviceClipboard } from './deviceClipboard';
+import { deviceClock } from './deviceClock';
 import { deviceFiles } from './deviceFiles';
 import { deviceHaptics } from './deviceHaptics';
 import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
@@ -14,7 +15,7 @@ import type { Adapters } from './types';
 export const deviceAdapters: Adapters = {
   appearance: deviceAppearance,
   clipboard: deviceClipboard,
-  clock: { getTime: () => Date.now() },
+  clock: deviceClock,
   files: deviceFiles,
   haptics: deviceHaptics,
   hardwareKeyboard: createDeviceHardwareKeyboard(),
@@ -22,7 +23,7 @@ export const deviceAdapters: Adapters = {
   lifecycle: deviceLifecycle,
   locale: deviceLocale,
   screenReader: {
-    // Without `queue`, VoiceOver's echo of the pressed key and the announcement cut each other off.
+    // Without `queue`, the announcement and VoiceOver's key echo interrupt each other.
     announce: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   },

@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { ExportFormat, Files } from './types';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-// expo-document-picker copies each picked file into this cache directory on both platforms.
+// expo-document-picker copies each picked file into this cache directory.
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 const SHARING_OPTIONS: Record<ExportFormat, SharingOptions> = {
@@ -23,8 +24,12 @@ export const deviceFiles: Files = {
   },
 
   async pickFile() {
-    // Mail and chat apps relabel JSON attachments, so every MIME type is accepted.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      // Mail and chat apps relabel JSON attachments, so every MIME type is accepted.
+      type: '*/*',
+      // iOS already hands over a private copy; copying that again would leave it undeleted.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    });
     const asset = assets?.[0];
     if (!asset) return null;
 
@@ -34,7 +39,7 @@ export const deviceFiles: Files = {
       // `asset.size` is absent for some Android document providers.
       byteCount: file.size,
       readBytes: () => file.bytes(),
-      deleteCachedCopy: () => file.delete(),
+      deleteCachedCopy: async () => file.delete(),
     };
   },
 

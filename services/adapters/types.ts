@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CalendarDate } from '../domain/calendarDate';
 import type { DateOrder } from '../domain/dateFormat';
 import type { HardwareKeyEvent } from '../domain/keyCommand';
 import type { Settings } from '../domain/settings';
@@ -27,7 +28,7 @@ export interface PickedFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  deleteCachedCopy(): void;
+  deleteCachedCopy(): Promise<void>;
 }
 
 export interface Files {
@@ -42,6 +43,8 @@ export interface Files {
 export interface Clock {
   /** Epoch milliseconds. */
   getTime(): number;
+  /** The Gregorian date in the device's current time zone. */
+  getToday(): CalendarDate;
 }
 
 export interface IdGenerator {

@@ -64,7 +64,7 @@ function createWeeksLine(label: string, weeks: GestationalAge): StepLine {
 
 function getCorrectionSteps(input: PretermAgeInput, dateOrder: DateOrder): CalculationStep[] {
   const { birthDate, gestationalAge, rules } = input;
-  const { derivation, age } = calculateCorrection(input);
+  const { derivation, isClamped, age } = calculateCorrection(input);
   const title = 'Corrected age';
   const labels = CORRECTION_LABELS[rules.correctionMethod];
 
@@ -93,16 +93,14 @@ function getCorrectionSteps(input: PretermAgeInput, dateOrder: DateOrder): Calcu
   };
   return [
     prematurityStep,
-    derivation.age.years < 0
-      ? clampedStep
-      : describeDerivation(derivation, { title, labels, dateOrder }),
+    isClamped ? clampedStep : describeDerivation(derivation, { title, labels, dateOrder }),
     ...getRoundingSteps('Leftover days, corrected', age, rules.leftover),
   ];
 }
 
 function getPretermSteps(input: PretermAgeInput, dateOrder: DateOrder): CalculationStep[] {
   const ageResult = calculateValidAgeResult(input);
-  const bornAtLine = createWeeksLine('Born at', input.gestationalAge);
+  const gestationalAgeLine = createWeeksLine('Born at', input.gestationalAge);
   switch (ageResult.kind) {
     case 'corrected':
       return getCorrectionSteps(input, dateOrder);
@@ -114,7 +112,7 @@ function getPretermSteps(input: PretermAgeInput, dateOrder: DateOrder): Calculat
           kind: 'lines',
           title: 'Postmenstrual age',
           lines: [
-            bornAtLine,
+            gestationalAgeLine,
             { label: 'Plus time since birth', value: formatCount(daysSinceBirth, 'day') },
           ],
           result: createWeeksLine('PMA', ageResult.postmenstrualAge),
@@ -124,7 +122,9 @@ function getPretermSteps(input: PretermAgeInput, dateOrder: DateOrder): Calculat
     }
     default: {
       const note = `${getNoCorrectionNote(ageResult)}.`;
-      return [{ kind: 'lines', title: 'Prematurity', lines: [bornAtLine], result: null, note }];
+      return [
+        { kind: 'lines', title: 'Prematurity', lines: [gestationalAgeLine], result: null, note },
+      ];
     }
   }
 }

@@ -1,7 +1,7 @@
 import { getTotalMonths } from './age';
 import type { AgeResult } from './ageResult';
 import { formatShortAge, formatWordedAge, formatYearsAndMonths } from './ageText';
-import { formatGestationalAge } from './gestationalAge';
+import { formatPostmenstrualAge } from './gestationalAge';
 import { formatCount } from './numberFormat';
 import type { RoundedAge } from './rounding';
 
@@ -50,7 +50,7 @@ export function formatAgeResult(ageResult: AgeResult, formatId: BuiltInFormatId)
     case 'corrected':
       return `${chronologicalText} (corrected ${formatAge(ageResult.correctedAge)})`;
     case 'postmenstrual':
-      return `${chronologicalText} (PMA ${formatGestationalAge(ageResult.postmenstrualAge)})`;
+      return `${chronologicalText} (${formatPostmenstrualAge(ageResult.postmenstrualAge)})`;
     default:
       return chronologicalText;
   }

@@ -7,7 +7,7 @@ import {
   isBuiltInFormatId,
 } from './copyFormat';
 import type { DateOrder } from './dateFormat';
-import { DEFAULT_RULES } from './rules';
+import type { Rules } from './rules';
 import type { Template } from './template';
 import { type CopyContext, DAYS_TOKEN, renderPattern } from './templatePattern';
 
@@ -29,14 +29,17 @@ export function getBuiltInOption(formatId: BuiltInFormatId, context: CopyContext
   };
 }
 
+export function getDisabledReason(pattern: string, { result }: CopyContext): string | null {
+  const needsHiddenDays = result.chronologicalAge.days === null && pattern.includes(DAYS_TOKEN);
+  return needsHiddenDays ? `Uses ${DAYS_TOKEN}, but the current rule hides days` : null;
+}
+
 export function getTemplateOption(template: Template, context: CopyContext): CopyOption {
-  const needsHiddenDays =
-    context.result.chronologicalAge.days === null && template.pattern.includes(DAYS_TOKEN);
   return {
     formatId: template.id,
     name: template.name,
     text: renderPattern(template.pattern, context),
-    disabledReason: needsHiddenDays ? `Uses ${DAYS_TOKEN}, but this rule hides days` : null,
+    disabledReason: getDisabledReason(template.pattern, context),
   };
 }
 
@@ -50,15 +53,15 @@ export function getCopyOption(
   return getBuiltInOption(isBuiltInFormatId(formatId) ? formatId : DEFAULT_FORMAT_ID, context);
 }
 
-/** The example child that previews a format where there is no result to copy. */
-export function createPreviewContext(dateOrder: DateOrder): CopyContext {
+/** The example input that previews a format where there is no result to copy. */
+export function createPreviewContext(dateOrder: DateOrder, rules: Rules): CopyContext {
   const birthDate = { year: 2018, month: 3, day: 20 };
   const testDate = { year: 2025, month: 8, day: 2 };
   const result = calculateValidAgeResult({
     birthDate,
     testDate,
     gestationalAge: null,
-    rules: DEFAULT_RULES,
+    rules,
   });
   return { result, testDate, dateOrder, caseCode: 'AB' };
 }

@@ -19,7 +19,8 @@ export interface PretermAgeInput {
 
 export interface Correction {
   derivation: AgeDerivation;
-  /** `derivation.age`, or 0;0;0 where 4-week months subtract more than the chronological age. */
+  /** Whether 4-week months subtracted more than the chronological age, which makes `age` 0;0;0. */
+  isClamped: boolean;
   age: Age;
 }
 
@@ -51,5 +52,6 @@ function applyCorrectionMethod({
 /** The unrounded corrected age. `testDate` must not precede the due date. */
 export function calculateCorrection(input: PretermAgeInput): Correction {
   const derivation = applyCorrectionMethod(input);
-  return { derivation, age: derivation.age.years < 0 ? createAge(0, 0) : derivation.age };
+  const isClamped = derivation.age.years < 0;
+  return { derivation, isClamped, age: isClamped ? createAge(0, 0) : derivation.age };
 }

@@ -36,17 +36,14 @@ function deleteSelection({ input, cursor }: DateEditState): DateInput {
   return cursor.segment ? { ...input, [cursor.segment]: '' } : EMPTY_DATE_INPUT;
 }
 
-function setSegment(
-  { input, cursor }: DateEditState,
-  segment: DateSegment,
-  digits: string,
-): DateEditState {
-  const nextInput = { ...input, [segment]: digits };
-  const staysInSegment = cursor.segment === segment && !isSegmentComplete(nextInput, segment);
-  return {
-    input: nextInput,
-    cursor: staysInSegment ? { segment, isSelection: false } : INSERTION_CURSOR,
-  };
+/** Completing a tapped segment selects the next one, so that retyping a whole date loses no digit. */
+function advanceCursor({ input, cursor }: DateEditState, order: DateOrder): Cursor {
+  if (cursor.segment === null) return INSERTION_CURSOR;
+  if (!isSegmentComplete(input, cursor.segment))
+    return { segment: cursor.segment, isSelection: false };
+  const segments = SEGMENTS_BY_ORDER[order];
+  const nextSegment = segments[segments.indexOf(cursor.segment) + 1];
+  return nextSegment ? { segment: nextSegment, isSelection: true } : INSERTION_CURSOR;
 }
 
 /** Returns null when the date is full, so the digit is ignored. */
@@ -57,14 +54,17 @@ export function insertDigit(
 ): DateEditState | null {
   const clearedState = { ...state, input: deleteSelection(state) };
   const segment = getActiveSegment(clearedState, order);
-  return segment && setSegment(clearedState, segment, clearedState.input[segment] + digit);
+  if (segment === null) return null;
+  const input = { ...clearedState.input, [segment]: clearedState.input[segment] + digit };
+  return { input, cursor: advanceCursor({ ...state, input }, order) };
 }
 
 /** Pads a one-digit day or month. Returns null in any other position, so `03/` is not an error. */
 export function insertSeparator(state: DateEditState, order: DateOrder): DateEditState | null {
   const segment = getActiveSegment(state, order);
   if (segment === null || segment === 'year' || state.input[segment].length !== 1) return null;
-  return setSegment(state, segment, `0${state.input[segment]}`);
+  const input = { ...state.input, [segment]: `0${state.input[segment]}` };
+  return { input, cursor: advanceCursor({ ...state, input }, order) };
 }
 
 /** Deletes the digit before the cursor. Returns null when there is none. */
@@ -73,5 +73,9 @@ export function deleteDigit(state: DateEditState, order: DateOrder): DateEditSta
   const activeSegment = getActiveSegment(state, order);
   const endIndex = activeSegment ? segments.indexOf(activeSegment) + 1 : segments.length;
   const segment = segments.slice(0, endIndex).findLast((name) => state.input[name] !== '');
-  return segment ? setSegment(state, segment, state.input[segment].slice(0, -1)) : null;
+  if (!segment) return null;
+  return {
+    input: { ...state.input, [segment]: state.input[segment].slice(0, -1) },
+    cursor: { segment: state.cursor.segment && segment, isSelection: false },
+  };
 }

@@ -1,16 +1,12 @@
 import { type CalendarDate, getDateError } from './calendarDate';
 import { type DateOrder, formatLongDate } from './dateFormat';
 import { padWithZeros } from './numberFormat';
+import type { ParsedInput } from './parsedInput';
 
 export type DateSegment = 'day' | 'month' | 'year';
 
 /** Typed digits by segment name, so a change of date order cannot reinterpret them. */
 export type DateInput = Record<DateSegment, string>;
-
-export type ParsedInput<Value> =
-  | { status: 'empty' }
-  | { status: 'incomplete' | 'invalid'; error: string }
-  | { status: 'valid'; value: Value };
 
 export const EMPTY_DATE_INPUT: DateInput = { day: '', month: '', year: '' };
 
@@ -55,10 +51,4 @@ export function formatSpokenDateInput(input: DateInput, order: DateOrder): strin
   return SEGMENTS_BY_ORDER[order]
     .map((segment) => `${segment} ${input[segment] || 'empty'}`)
     .join(', ');
-}
-
-/** Incomplete input is an error only after focus has left it. */
-export function getInputError(parsed: ParsedInput<unknown>, isFocused: boolean): string | null {
-  if (parsed.status === 'invalid') return parsed.error;
-  return parsed.status === 'incomplete' && !isFocused ? parsed.error : null;
 }

@@ -59,7 +59,7 @@ function validateExportFile(json: unknown): Result<ExportFile> {
 
   const limitError = getLimitError(content.data);
   return limitError
-    ? createFailure(limitError)
+    ? createFailure(`The file itself is over a limit. ${limitError}`)
     : createSuccess({ ...header.data, ...content.data });
 }
 

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from './calendarDate';
-import type { ParsedInput } from './dateInput';
+import type { ParsedInput } from './parsedInput';
 import {
   MAX_GESTATION_DAYS,
   MAX_GESTATION_WEEKS,
@@ -45,6 +45,11 @@ export function calculatePostmenstrualAge(
 /** "36w3d" */
 export function formatGestationalAge({ weeks, days }: GestationalAge): string {
   return `${weeks}w${days}d`;
+}
+
+/** "PMA 36w3d" */
+export function formatPostmenstrualAge(postmenstrualAge: GestationalAge): string {
+  return `PMA ${formatGestationalAge(postmenstrualAge)}`;
 }
 
 function parseWeeksInput(digits: string): ParsedInput<number> {

@@ -3,7 +3,7 @@ import type { ValidAgeResult } from './ageResult';
 import { formatShortAge } from './ageText';
 import type { CalendarDate } from './calendarDate';
 import { type DateOrder, formatShortDate } from './dateFormat';
-import { formatGestationalAge } from './gestationalAge';
+import { formatPostmenstrualAge } from './gestationalAge';
 
 /** Everything that copied text can refer to. */
 export interface CopyContext {
@@ -24,8 +24,7 @@ const TOKEN_PATTERN = /\{[^{}]*\}/g;
 
 function formatCorrectedValue({ result }: CopyContext): string {
   if (result.kind === 'corrected') return formatShortAge(result.correctedAge);
-  if (result.kind === 'postmenstrual')
-    return `PMA ${formatGestationalAge(result.postmenstrualAge)}`;
+  if (result.kind === 'postmenstrual') return formatPostmenstrualAge(result.postmenstrualAge);
   return 'n/a';
 }
 

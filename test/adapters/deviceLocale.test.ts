@@ -9,6 +9,7 @@ it.each([
   ['en-AU', 'AU', 'dmy'],
   ['en-US', 'GB', 'dmy'],
   ['de', null, 'dmy'],
+  ['de-DE', 'EEA_GLOBAL', 'dmy'],
   ['sv-SE', 'SE', 'ymd'],
   ['zh-Hans-CN', 'CN', 'ymd'],
   ['ar-EG', 'EG', 'dmy'],

@@ -43,7 +43,7 @@ test('registers two overlapping presses in touch order', async ({ page }) => {
   await expect(getButton(page, 'Birth date, day 27, month 02, year empty')).toBeVisible();
 });
 
-test('keeps the rule line still when a result appears', async ({ page }) => {
+test('has no layout shift when a result appears', async ({ page }) => {
   await openApp(page);
   const boxBefore = await getButton(page, /^Rules:/).boundingBox();
   await page.keyboard.type('2003201802082025');

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { createFakeStorage } from './fakeStorage';
+import { getLocalDate } from '../../services/domain/calendarDate';
 import { NOW } from '../support/builders';
 
 function createFakeClipboard() {
@@ -20,7 +21,7 @@ export function createPickedFile(text, byteCount = Buffer.byteLength(text)) {
     name: 'agemark.json',
     byteCount,
     readBytes: jest.fn(async () => new Uint8Array(Buffer.from(text))),
-    deleteCachedCopy: jest.fn(),
+    deleteCachedCopy: jest.fn(async () => undefined),
   };
 }
 
@@ -72,7 +73,7 @@ function createFakeLifecycle() {
 
 export function createFakeAdapters({ storedText = null, dateOrder = 'dmy' } = {}) {
   let idCount = 0;
-  const clock = { time: NOW, getTime: () => clock.time };
+  const clock = { time: NOW, getTime: () => clock.time, getToday: () => getLocalDate(clock.time) };
   const announcements = [];
   return {
     appearance: { applyTheme: jest.fn() },

@@ -2,6 +2,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { createUserData } from './builders';
 import { AppProviders } from '../../components/shell/AppProviders';
+import { createAppStore } from '../../services/store/createAppStore';
 import { readUserData } from '../../services/store/persistence/userDataStorage';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createStoredText } from '../fakes/fakeStorage';
@@ -12,9 +13,14 @@ export function advanceTime(milliseconds) {
 
 /** Renders the real routes over `adapters`. Calling it again with the same adapters is a relaunch. */
 export async function launchApp(adapters, initialUrl = '/') {
+  const store = createAppStore(adapters);
   renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders adapters={adapters}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders adapters={adapters} store={store}>
+        {children}
+      </AppProviders>
+    ),
   });
   await advanceTime(0);
   return adapters;

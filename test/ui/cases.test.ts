@@ -14,6 +14,8 @@ import {
   openCase,
   performAccessibilityAction,
   pressButtons,
+  pressKeys,
+  navigateBack,
   saveCase,
   selectOption,
   togglePreterm,
@@ -118,7 +120,7 @@ describe('an open case', () => {
     ]);
   });
 
-  it('can be saved beside itself under another code', async () => {
+  it('can be saved as a second case under another code', async () => {
     await saveCase('AB-2', 'Save as new');
     expect(await readCases(adapters)).toMatchObject([savedCase, { code: 'AB-2' }]);
   });
@@ -131,6 +133,27 @@ describe('an open case', () => {
       savedCase,
       { code: 'CD', dayRule: 'borrow30' },
     ]);
+  });
+
+  it('keeps its rules when the same birth date is typed again', async () => {
+    await pressButtons(/^Birth date/);
+    await typeDigits('20/03/2018');
+    expectText('7;4;13');
+  });
+
+  it('offers Undo when Today replaces a saved date', async () => {
+    adapters.clock.time += MILLISECONDS_PER_DAY;
+    await pressKeys('Today');
+    await pressButtons('Undo');
+    expectText('2 August 2025');
+  });
+
+  it('is cleared from the Calculator when it is deleted', async () => {
+    await pressButtons('Cases');
+    await performAccessibilityAction(/^AB/, 'Delete case');
+    await pressButtons('Delete');
+    await navigateBack();
+    expectNoText('20 March 2018');
   });
 
   it('needs no Undo when it is replaced without edits', async () => {

@@ -51,7 +51,7 @@ it('opens the picker when the default template needs hidden days', async () => {
     settings: { leftover: 'up15', defaultFormatId: 'template-1' },
   });
   await pressButtons('Copy');
-  expect(getButton(/this rule hides days/)).toBeDisabled();
+  expect(getButton(/rule hides days/)).toBeDisabled();
   expect(clipboard.text).toBeNull();
 });
 

@@ -122,6 +122,12 @@ describe('segment editing', () => {
     expectText(expected);
   });
 
+  it('continues into the following segments', async () => {
+    await pressButtons('Edit day');
+    await typeDigits('15/09/2019');
+    expectText('15 September 2019');
+  });
+
   it('deletes inside the selected segment on Backspace', async () => {
     await pressButtons('Edit month');
     await pressKeys('Backspace', '9');

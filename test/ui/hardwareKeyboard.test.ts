@@ -49,6 +49,13 @@ it('copies the row that Shift+Tab has focused', async () => {
   expect(adapters.clipboard.text).toBe('7;0;0');
 });
 
+it('copies none of several rows while the birth date has focus', async () => {
+  await enterExampleDates();
+  await addTestDate('20/03/2025');
+  await emitKeys({ code: 'Enter' }, COPY_SHORTCUT);
+  expect(adapters.clipboard.text).toBeNull();
+});
+
 it('says so when the copy shortcut has no result to copy', async () => {
   await emitKeys(COPY_SHORTCUT);
   expectText(/^Nothing copied/);

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import {
@@ -31,9 +32,10 @@ it('announces a toast once, through a change of screen', async () => {
   expect(screenReader.announcements).toEqual(['7 years 4 months 12 days', 'Copied 7;4;12']);
 });
 
-it('enters a digit through the activate action', async () => {
+it('enters a digit on screen reader activation', async () => {
   await renderApp();
-  await performAccessibilityAction('2', 'activate');
+  if (Platform.OS === 'ios') fireEvent(getButton('2'), 'accessibilityTap');
+  else await performAccessibilityAction('2', 'activate');
   expect(getButton(/^Birth date/)).toHaveAccessibleName(
     'Birth date, day 2, month empty, year empty',
   );

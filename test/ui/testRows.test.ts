@@ -8,6 +8,7 @@ import {
   performAccessibilityAction,
   pressButtons,
   togglePreterm,
+  typeDigits,
 } from '../support/userActions';
 
 const getResultLabels = () =>
@@ -42,7 +43,7 @@ it('offers no removal for the last row', async () => {
   expect(getButton(/^Test date/).props.accessibilityActions).toBeUndefined();
 });
 
-it('resets the dates, the rows and Preterm for a new child', async () => {
+it('resets the dates, the rows and Preterm on "New child"', async () => {
   await togglePreterm();
   await pressButtons('New child');
   expect(getButton(/^Birth date, empty/)).toBeSelected();
@@ -53,4 +54,11 @@ it('resets the dates, the rows and Preterm for a new child', async () => {
 it('restores the calculation on Undo, even after a double tap on New child', async () => {
   await pressButtons('New child', 'New child', 'Undo');
   expect(getResultLabels()).toEqual(BOTH_RESULTS);
+});
+
+it('withdraws the Undo of a removed row when the birth date changes', async () => {
+  await performAccessibilityAction(/^Test date 1/, 'Remove test date');
+  await pressButtons(/^Birth date/);
+  await typeDigits('0');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -22,7 +22,7 @@ describe.each([
   ['storage', openStorageFixture],
   ['export', openExportFixture],
 ])('version 1 %s', (_formatName, openFixture) => {
-  it.each(['v1', 'v1-required-fields'])('opens the %s fixture whole', async (name) => {
+  it.each(['v1', 'v1-required-fields'])('parses every item of the %s fixture', async (name) => {
     const { version, exportedAt, ...expectedData } = JSON.parse(readFixture(`export-${name}.json`));
     expect(await openFixture(name)).toMatchObject(expectedData);
   });

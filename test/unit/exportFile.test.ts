@@ -17,14 +17,14 @@ const userData = createUserData({
   templates: [createTemplate()],
   rulePresets: [createRulePreset()],
 });
-const cleanText = serializeExportFile(userData, NOW);
-const cleanBytes = Buffer.from(cleanText.trimEnd());
-const cleanFile = JSON.parse(cleanText);
+const canonicalText = serializeExportFile(userData, NOW);
+const canonicalBytes = Buffer.from(canonicalText.trimEnd());
+const canonicalFile = JSON.parse(canonicalText);
 
 const parseText = (text) => parseExportFile(Buffer.from(text));
 
 function parseEditedFile(editFile) {
-  const file = JSON.parse(cleanText);
+  const file = JSON.parse(canonicalText);
   editFile(file);
   return parseText(JSON.stringify(file));
 }
@@ -39,8 +39,8 @@ it('restores any valid state from its export', () => {
 });
 
 it('rejects a truncated file without throwing', () => {
-  assertProperty(fc.nat(cleanBytes.length - 1), 2000, (byteCount) => {
-    expect(parseExportFile(cleanBytes.subarray(0, byteCount))).toEqual({
+  assertProperty(fc.nat(canonicalBytes.length - 1), 2000, (byteCount) => {
+    expect(parseExportFile(canonicalBytes.subarray(0, byteCount))).toEqual({
       success: false,
       error: expect.any(String),
     });
@@ -59,10 +59,10 @@ describe('a mutated file', () => {
 
   it('yields every item or an error after a byte changes', () => {
     assertProperty(
-      fc.tuple(fc.nat(cleanBytes.length - 1), fc.nat(255)),
+      fc.tuple(fc.nat(canonicalBytes.length - 1), fc.nat(255)),
       5000,
       ([byteIndex, byte]) => {
-        expectAllItemsOrError(parseExportFile(cleanBytes.with(byteIndex, byte)));
+        expectAllItemsOrError(parseExportFile(canonicalBytes.with(byteIndex, byte)));
       },
     );
   });
@@ -79,14 +79,17 @@ describe('a mutated file', () => {
 });
 
 it.each([
-  ['a byte order mark', `\uFEFF${cleanText}`],
-  ['CRLF', cleanText.replaceAll('\n', '\r\n')],
-  ['tab indentation', JSON.stringify(cleanFile, null, '\t')],
-  ['no indentation', JSON.stringify(cleanFile)],
-  ['another key order', JSON.stringify(Object.fromEntries(Object.entries(cleanFile).reverse()))],
-  ['unknown fields', cleanText.replaceAll('"id"', '"colour": "red", "id"')],
-])('reads a file with %s like a clean one', (_description, text) => {
-  expect(parseText(text)).toEqual({ success: true, data: cleanFile });
+  ['a byte order mark', `\uFEFF${canonicalText}`],
+  ['CRLF', canonicalText.replaceAll('\n', '\r\n')],
+  ['tab indentation', JSON.stringify(canonicalFile, null, '\t')],
+  ['no indentation', JSON.stringify(canonicalFile)],
+  [
+    'another key order',
+    JSON.stringify(Object.fromEntries(Object.entries(canonicalFile).reverse())),
+  ],
+  ['unknown fields', canonicalText.replaceAll('"id"', '"colour": "red", "id"')],
+])('parses a file with %s to the same data', (_description, text) => {
+  expect(parseText(text)).toEqual({ success: true, data: canonicalFile });
 });
 
 it('converts a timestamp with an offset to UTC', () => {
@@ -119,7 +122,7 @@ it.each([
 it.each([
   ['CSV file', Buffer.from('\uFEFFcase,birthDate\r\n')],
   ['empty', Buffer.from(' \n')],
-  ['not UTF-8', Buffer.from(cleanText, 'latin1')],
+  ['not UTF-8', Buffer.from(canonicalText, 'latin1')],
   ['5 MB', Buffer.alloc(5 * 1024 * 1024 + 1)],
 ])('says "%s" for bytes that are not a JSON export', (expected, bytes) => {
   expect(parseExportFile(bytes).error).toContain(expected);

@@ -76,12 +76,15 @@ it("drops a case that has expired under the device's retention on merge", () => 
 it.each([
   ['merge', 'light'],
   ['replace', 'dark'],
-])('takes the settings for %s from the right side', (mode, expectedTheme) => {
-  expect(
-    createPlan(mode, { settings: { theme: 'light' } }, { settings: { theme: 'dark' } }).data
-      .settings.theme,
-  ).toBe(expectedTheme);
-});
+])(
+  'after %s of a dark-themed file into a light-themed device, has the %s theme',
+  (mode, expectedTheme) => {
+    expect(
+      createPlan(mode, { settings: { theme: 'light' } }, { settings: { theme: 'dark' } }).data
+        .settings.theme,
+    ).toBe(expectedTheme);
+  },
+);
 
 it('counts everything that replace deletes', () => {
   const device = {

@@ -9,8 +9,10 @@ import { togglePreterm } from '../../../services/store/calculator/calculatorSlic
 import {
   selectFieldError,
   selectGestationError,
+  selectHasInput,
 } from '../../../services/store/calculator/fieldSelectors';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
+import { selectStorageProblem } from '../../../services/store/persistence/storageSlice';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Toggle } from '../../ui/Toggle';
@@ -34,13 +36,18 @@ export function BirthCard({ isStretched }: { isStretched: boolean }): ReactNode 
     (state) => (selectFieldError(state, 'birthDate') ?? selectGestationError(state)) !== null,
   );
 
+  // On a small window, revealing this card would scroll the unread storage banner out of view.
+  const isBannerUnread = useAppSelector(
+    (state) => selectStorageProblem(state) !== null && !selectHasInput(state),
+  );
   const cardRef = useRef<View>(null);
   const gestationRef = useRef<View>(null);
   const revealViews = useRevealViews();
   useEffect(() => {
+    if (isBannerUnread) return;
     if (focusedFieldId === 'birthDate') revealViews(cardRef);
     else if (focusedFieldId) revealViews(cardRef, gestationRef);
-  }, [focusedFieldId, revealViews]);
+  }, [focusedFieldId, isBannerUnread, revealViews]);
 
   return (
     <Card

@@ -41,15 +41,15 @@ export function DateDigits({ input, cursor, dateOrder, fontSize }: DateDigitsPro
             isEditable={cursor !== null && !isDateInputEmpty(input)}
           />
           {segmentIndex < segments.length - 1 && (
-            <FittedText
-              aria-hidden
-              fontSize={fontSize}
-              weight="regular"
-              color={isSegmentComplete(input, segment) ? 'text' : 'textSecondary'}
-              style={styles.separator}
-            >
-              /
-            </FittedText>
+            <View aria-hidden style={styles.separator}>
+              <FittedText
+                fontSize={fontSize}
+                weight="regular"
+                color={isSegmentComplete(input, segment) ? 'text' : 'textSecondary'}
+              >
+                /
+              </FittedText>
+            </View>
           )}
         </Fragment>
       ))}

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, gap: 6 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, maxWidth: '100%', gap: 6 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -20,13 +20,16 @@ interface KeypadKeyProps {
 }
 
 const PRESSED_OVERLAY_OPACITY = 0.16;
+// VoiceOver activates through `onAccessibilityTap`, and would list this as a custom action.
+const ACTIVATE_ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 const LONGEST_KEY_LABEL = 'Today';
 
 function KeyLabel({ name, width }: Omit<KeypadKeyProps, 'height'>): ReactNode {
   const { displayScale, keyHeight } = useCalculatorLayout();
   const { command, foreground } = getKeyDefinition(name);
   const digitSize = Math.min(FITTED_FONT_SIZES.digitKey * displayScale, keyHeight * 0.66);
-  if (command.type === 'backspace') return <Icon name="backspace-outline" size={digitSize} />;
+  if (command.type === 'backspace')
+    return <Icon isFixedSize name="backspace-outline" size={digitSize} />;
   if (command.type === 'digit')
     return (
       <FittedText fontSize={digitSize} weight="regular">
@@ -73,7 +76,8 @@ export function KeypadKey({ name, width, height }: KeypadKeyProps): ReactNode {
         accessible
         role="button"
         aria-label={name}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={ACTIVATE_ACTIONS}
+        onAccessibilityTap={activateKey}
         onAccessibilityAction={activateKey}
         style={[styles.key, { width, height, backgroundColor: colors[background] }]}
       >

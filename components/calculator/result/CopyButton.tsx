@@ -21,7 +21,12 @@ export function CopyButton({ size, ...touchableProps }: CopyButtonProps): ReactN
         { width: size, height: size, borderRadius: size * 0.31 },
       ]}
     >
-      <Icon name="copy-outline" size={size * 0.46} color={disabled ? 'outline' : 'onHighlight'} />
+      <Icon
+        isFixedSize
+        name="copy-outline"
+        size={size * 0.46}
+        color={disabled ? 'outline' : 'onHighlight'}
+      />
     </Touchable>
   );
 }

@@ -73,6 +73,8 @@ export function ResultPanel({ rowId, resultRef }: ResultPanelProps): ReactNode {
               {hint}
             </AppText>
           )}
+          {/* Gives the smaller hint the same line height as the result text. */}
+          {!hasResult && '\u00A0'}
         </AppText>
       </View>
       <View style={[styles.divider, hasResult && styles.filledDivider]} />

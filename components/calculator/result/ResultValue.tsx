@@ -35,7 +35,7 @@ export function ResultValue({
     baseSize,
     maxWidth,
   );
-  // The line height does not depend on `value`, so the layout stays still when a result appears.
+  // The line height does not depend on `value`, so a new result causes no layout shift.
   const lineStyle = { lineHeight: Math.round(baseSize * 1.1) };
   return (
     <FittedText

@@ -4,13 +4,14 @@ import { useAppDispatch } from '../../../services/store/hooks';
 import { openRowSheet } from '../../shell/navigation';
 import type { TouchableProps } from '../../ui/Touchable';
 
+function openFormatPicker(rowId: RowId): void {
+  openRowSheet('/format-picker', rowId);
+}
+
 /** Copies a row in the default format, or opens the picker when that format is disabled. */
-export function useCopyResult(): (rowId: RowId) => void {
+export function useCopyResult(): (rowId: RowId | null) => void {
   const dispatch = useAppDispatch();
-  return (rowId) => {
-    if (dispatch(copyInDefaultFormat(rowId)) === 'formatDisabled')
-      openRowSheet('/format-picker', rowId);
-  };
+  return (rowId) => dispatch(copyInDefaultFormat(rowId, openFormatPicker));
 }
 
 /** The gestures that a result and its copy button share. */
@@ -21,7 +22,7 @@ export function useCopyGestures(
   const copyResult = useCopyResult();
   function openPicker(): void {
     onCopy?.();
-    openRowSheet('/format-picker', rowId);
+    openFormatPicker(rowId);
   }
   return {
     onPress: () => {

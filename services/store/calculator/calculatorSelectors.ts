@@ -1,14 +1,21 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { type DateFieldId, type FieldId, getDateInput, type RowId } from './calculatorState';
+import {
+  type DateFieldId,
+  type FieldId,
+  getAttachedCase,
+  getDateInput,
+  type RowId,
+} from './calculatorState';
 import { type AgeInput, calculateAgeResult, type ValidAgeResult } from '../../domain/ageResult';
-import { type DateInput, parseDateInput, type ParsedInput } from '../../domain/dateInput';
+import { type DateInput, parseDateInput } from '../../domain/dateInput';
 import {
   type GestationalAge,
   type GestationalAgeInput,
   getDueDate,
   parseGestationalAgeInput,
 } from '../../domain/gestationalAge';
+import type { ParsedInput } from '../../domain/parsedInput';
 import { formatRuleLabel } from '../../domain/ruleLabel';
 import { areRulesEqual, type Rules } from '../../domain/rules';
 import type { RootState } from '../storeTypes';
@@ -27,7 +34,7 @@ export const selectGestationalAgeInput = (state: RootState): GestationalAgeInput
 
 /** The stored copy of the open case. It is null once that case is deleted or has expired. */
 export const selectOpenCase = createSelector(
-  [selectCases, (state: RootState) => state.calculator.openCase?.id],
+  [selectCases, (state: RootState) => getAttachedCase(state.calculator)?.id],
   (cases, openCaseId) => cases.find(({ id }) => id === openCaseId) ?? null,
 );
 
@@ -36,8 +43,7 @@ export function selectOpenCaseCode(state: RootState): string | null {
 }
 
 export function selectActiveRules(state: RootState): Rules {
-  const caseRules = selectOpenCase(state) && state.calculator.openCase?.rules;
-  return caseRules ?? selectSettingsRules(state);
+  return getAttachedCase(state.calculator)?.rules ?? selectSettingsRules(state);
 }
 
 export function selectHasDifferentCaseRules(state: RootState): boolean {
@@ -49,10 +55,10 @@ export function selectRowIds(state: RootState): RowId[] {
   return state.calculator.testRows.map(({ id }) => id);
 }
 
-/** The focused test date row, or the first row while another field has focus. */
-export function selectCurrentRowId({ calculator }: RootState): RowId {
+/** The only test date row, or else the focused one. Null if neither exists. */
+export function selectCurrentRowId({ calculator }: RootState): RowId | null {
   const { focusedFieldId, testRows } = calculator;
-  return typeof focusedFieldId === 'number' ? focusedFieldId : (testRows[0]?.id ?? 0);
+  return testRows.find(({ id }) => testRows.length === 1 || id === focusedFieldId)?.id ?? null;
 }
 
 export function selectDateInput(state: RootState, fieldId: DateFieldId): DateInput {

@@ -49,7 +49,8 @@ export const calculatorSlice = createSlice({
       state.testRows = state.testRows.filter(({ id }) => id !== rowId);
     },
     restoreTestRow(state, { payload }: PayloadAction<{ row: TestRow; rowIndex: number }>) {
-      if (state.testRows.length >= MAX_TEST_DATE_COUNT) return;
+      // At the limit, the row added since the removal is undone too.
+      state.testRows = state.testRows.slice(0, MAX_TEST_DATE_COUNT - 1);
       state.testRows.splice(payload.rowIndex, 0, payload.row);
       setFocus(state, payload.row.id);
     },
@@ -59,8 +60,8 @@ export const calculatorSlice = createSlice({
     attachCase(state, action: PayloadAction<SavedCase>) {
       state.openCase = createOpenCase(action.payload);
     },
-    detachCase(state) {
-      state.openCase = null;
+    clearOpenCaseId(state) {
+      if (state.openCase) state.openCase.id = null;
     },
     mergeCaseRules(state, action: PayloadAction<Partial<Rules>>) {
       if (state.openCase) Object.assign(state.openCase.rules, action.payload);
@@ -72,7 +73,7 @@ export const {
   addTestRow,
   attachCase,
   clearCalculation,
-  detachCase,
+  clearOpenCaseId,
   enterKey,
   focusField,
   focusSegment,

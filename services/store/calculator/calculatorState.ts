@@ -16,7 +16,9 @@ export interface TestRow {
 }
 
 export interface OpenCase {
-  id: string;
+  /** Null after an import has replaced the stored case, which Save must then not overwrite. */
+  id: string | null;
+  birthDate: string;
   /** These override the settings while the case is open. */
   rules: Rules;
 }
@@ -54,8 +56,15 @@ export function getDateInput(state: CalculatorState, fieldId: DateFieldId): Date
   return state.testRows.find(({ id }) => id === fieldId)?.date ?? EMPTY_DATE_INPUT;
 }
 
+/** The open case applies only while the typed birth date is its own. */
+export function getAttachedCase({ openCase, birthDate }: CalculatorState): OpenCase | null {
+  return openCase?.birthDate === `${birthDate.year}-${birthDate.month}-${birthDate.day}`
+    ? openCase
+    : null;
+}
+
 export function createOpenCase(savedCase: SavedCase): OpenCase {
-  return { id: savedCase.id, rules: pickRules(savedCase) };
+  return { id: savedCase.id, birthDate: savedCase.birthDate, rules: pickRules(savedCase) };
 }
 
 export function createStateFromCase(savedCase: SavedCase): CalculatorState {

@@ -1,3 +1,4 @@
+import { selectFocusedFieldId, selectOpenCase, selectParsedDate } from './calculatorSelectors';
 import {
   clearCalculation,
   enterKey,
@@ -5,26 +6,45 @@ import {
   restoreCalculation,
   restoreTestRow,
 } from './calculatorSlice';
-import { INITIAL_CALCULATOR_STATE, type RowId } from './calculatorState';
-import { getLocalDate } from '../../domain/calendarDate';
+import { isGestationField, type RowId } from './calculatorState';
+import { selectHasInput } from './fieldSelectors';
 import type { EntryCommand } from '../../domain/keyCommand';
-import { selectNow } from '../device/deviceSlice';
+import { selectToday } from '../device/deviceSlice';
 import { refreshClock } from '../device/deviceThunks';
 import type { AppThunk } from '../storeTypes';
-import { showToast } from '../toast/toastSlice';
+import { dismissToast, selectToast, showToast } from '../toast/toastSlice';
 import { selectDateOrder } from '../userData/userDataSelectors';
+
+/** An opened case has a saved date in focus, which one press of Today overwrites. */
+function offerUndoForSavedDate(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const fieldId = selectFocusedFieldId(state);
+    if (
+      !selectOpenCase(state) ||
+      isGestationField(fieldId) ||
+      selectParsedDate(state, fieldId).status !== 'valid'
+    )
+      return;
+    dispatch(
+      showToast({ message: 'Date replaced', undoAction: restoreCalculation(state.calculator) }),
+    );
+  };
+}
 
 export function pressKey(command: EntryCommand): AppThunk {
   return (dispatch, getState) => {
-    if (command.type === 'today') dispatch(refreshClock());
+    if (command.type === 'today') {
+      dispatch(refreshClock());
+      dispatch(offerUndoForSavedDate());
+    }
     const state = getState();
-    dispatch(
-      enterKey({
-        command,
-        dateOrder: selectDateOrder(state),
-        today: getLocalDate(selectNow(state)),
-      }),
-    );
+    dispatch(enterKey({ command, dateOrder: selectDateOrder(state), today: selectToday(state) }));
+
+    // A removed row must not be restored under another birth date.
+    const hasBirthDateChanged = getState().calculator.birthDate !== state.calculator.birthDate;
+    if (hasBirthDateChanged && restoreTestRow.match(selectToast(state)?.undoAction))
+      dispatch(dismissToast());
   };
 }
 
@@ -39,25 +59,24 @@ export function removeTestRowWithUndo(rowId: RowId): AppThunk {
   return (dispatch, getState) => {
     const { testRows } = getState().calculator;
     const row = testRows.find(({ id }) => id === rowId);
-    if (!row) return;
+    if (!row || testRows.length === 1) return;
     dispatch(removeTestRow(rowId));
-    dispatch(
-      showToast({
-        message: 'Test date removed',
-        undoAction: restoreTestRow({ row, rowIndex: testRows.indexOf(row) }),
-      }),
-    );
+    const undoAction = restoreTestRow({ row, rowIndex: testRows.indexOf(row) });
+    dispatch(showToast({ message: 'Test date removed', undoAction }));
   };
 }
 
 export function resetCalculation(): AppThunk {
   return (dispatch, getState) => {
-    const { calculator } = getState();
-    // A double tap must not replace the first tap's Undo with one that restores nothing.
-    if (calculator === INITIAL_CALCULATOR_STATE) return;
+    const previousState = getState();
     dispatch(clearCalculation());
+    // A second reset must not replace the first one's Undo with one that restores nothing.
+    if (!selectHasInput(previousState)) return;
     dispatch(
-      showToast({ message: 'Cleared for a new child', undoAction: restoreCalculation(calculator) }),
+      showToast({
+        message: 'Dates cleared',
+        undoAction: restoreCalculation(previousState.calculator),
+      }),
     );
   };
 }

@@ -1,5 +1,5 @@
 import { formatIsoDate } from '../../domain/calendarDate';
-import { getInputError } from '../../domain/dateInput';
+import { getInputError } from '../../domain/parsedInput';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { areCaseContentsEqual, type CaseContent } from '../../domain/savedCase';
 import type { RootState } from '../storeTypes';

@@ -1,11 +1,3 @@
-import { BEFORE_BIRTH_ERROR } from '../../domain/ageResult';
-import { formatSpokenResult } from '../../domain/ageText';
-import { countDaysBetween, getLocalDate } from '../../domain/calendarDate';
-import type { Cursor } from '../../domain/dateEditing';
-import { getInputError, type ParsedInput } from '../../domain/dateInput';
-import { parseGestationField } from '../../domain/gestationalAge';
-import { selectNow } from '../device/deviceSlice';
-import type { RootState } from '../storeTypes';
 import {
   selectIsPretermEnabled,
   selectParsedBirthDate,
@@ -15,6 +7,14 @@ import {
 } from './calculatorSelectors';
 import { type DateFieldId, type FieldId, isGestationField, type RowId } from './calculatorState';
 import { getFocusOrder, isFieldEmpty } from './fieldFocus';
+import { BEFORE_BIRTH_ERROR } from '../../domain/ageResult';
+import { formatSpokenResult } from '../../domain/ageText';
+import { countDaysBetween, getLocalDate } from '../../domain/calendarDate';
+import type { Cursor } from '../../domain/dateEditing';
+import { parseGestationField } from '../../domain/gestationalAge';
+import { getInputError, type ParsedInput } from '../../domain/parsedInput';
+import { selectNow } from '../device/deviceSlice';
+import type { RootState } from '../storeTypes';
 
 /** Returns a new array on each call; subscribe with `shallowEqual`. */
 export function selectFieldIds(state: RootState): FieldId[] {

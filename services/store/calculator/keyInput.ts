@@ -2,6 +2,7 @@ import {
   type CalculatorState,
   type DateFieldId,
   type GestationFieldId,
+  getAttachedCase,
   getDateInput,
   isGestationField,
 } from './calculatorState';
@@ -56,15 +57,14 @@ function applyKeyToDate(draft: CalculatorState, fieldId: DateFieldId, keyInput: 
   if (!edit) return;
 
   const row = draft.testRows.find(({ id }) => id === fieldId);
-  if (row) {
-    row.date = edit.input;
-  } else {
-    draft.birthDate = edit.input;
-    // Another birth date is another child, whose save must not overwrite the open case.
-    draft.openCase = null;
-  }
+  if (row) row.date = edit.input;
+  else draft.birthDate = edit.input;
   draft.cursor = edit.cursor;
-  if (parseDateInput(edit.input).status === 'valid') moveFocus(draft, 1);
+  if (parseDateInput(edit.input).status !== 'valid') return;
+
+  // A different valid `birthDate` detaches `openCase` permanently, so Save cannot overwrite it.
+  draft.openCase = getAttachedCase(draft);
+  if (edit.cursor.segment === null) moveFocus(draft, 1);
 }
 
 function setGestationDigits(

@@ -5,7 +5,12 @@ import { type CopyOption, createPreviewContext, getCopyOption } from '../../doma
 import type { CopyContext } from '../../domain/templatePattern';
 import { selectOpenCaseCode, selectRowCalculation } from '../calculator/calculatorSelectors';
 import type { RootState } from '../storeTypes';
-import { selectDateOrder, selectSettings, selectTemplates } from '../userData/userDataSelectors';
+import {
+  selectDateOrder,
+  selectSettings,
+  selectSettingsRules,
+  selectTemplates,
+} from '../userData/userDataSelectors';
 
 export const selectCopyContext = createSelector(
   [selectRowCalculation, selectDateOrder, selectOpenCaseCode],
@@ -18,7 +23,10 @@ export const selectCopyContext = createSelector(
     },
 );
 
-export const selectPreviewContext = createSelector([selectDateOrder], createPreviewContext);
+export const selectPreviewContext = createSelector(
+  [selectDateOrder, selectSettingsRules],
+  createPreviewContext,
+);
 
 export function selectDefaultCopyOption(state: RootState, context: CopyContext): CopyOption {
   return getCopyOption(selectSettings(state).defaultFormatId, selectTemplates(state), context);

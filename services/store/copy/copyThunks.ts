@@ -39,19 +39,20 @@ export function copyResultText(text: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Calls `onFormatDisabled` instead of copying when the default template needs hidden days. */
 export function copyInDefaultFormat(
-  rowId: RowId,
-): AppThunk<'started' | 'noResult' | 'formatDisabled'> {
+  rowId: RowId | null,
+  onFormatDisabled: (rowId: RowId) => void,
+): AppThunk {
   return (dispatch, getState) => {
-    const context = selectCopyContext(getState(), rowId);
+    const context = rowId !== null && selectCopyContext(getState(), rowId);
     if (!context) {
-      dispatch(showErrorToast('Nothing copied: this test date has no result.'));
-      return 'noResult';
+      dispatch(showErrorToast('Nothing copied. Move to a test date with a result.'));
+      return;
     }
     const option = selectDefaultCopyOption(getState(), context);
-    if (option.disabledReason) return 'formatDisabled';
-    void dispatch(copyResultText(option.text));
-    return 'started';
+    if (option.disabledReason) onFormatDisabled(rowId);
+    else void dispatch(copyResultText(option.text));
   };
 }
 

@@ -1,14 +1,14 @@
 import type { AppThunk } from '../storeTypes';
-import { setCurrentTime, setLocaleDateOrder } from './deviceSlice';
+import { mergeDeviceState } from './deviceSlice';
 
 export function refreshClock(): AppThunk {
   return (dispatch, _getState, { clock }) => {
-    dispatch(setCurrentTime(clock.getTime()));
+    dispatch(mergeDeviceState({ now: clock.getTime(), today: clock.getToday() }));
   };
 }
 
 export function refreshLocale(): AppThunk {
   return (dispatch, _getState, { locale }) => {
-    dispatch(setLocaleDateOrder(locale.getDateOrder()));
+    dispatch(mergeDeviceState({ localeDateOrder: locale.getDateOrder() }));
   };
 }

@@ -7,7 +7,7 @@ import {
 } from './storageSlice';
 import { readUserData } from './userDataStorage';
 import { persistUserData } from './writeThunks';
-import { showErrorToast } from '../toast/toastSlice';
+import { showErrorToast, showToast } from '../toast/toastSlice';
 import { purgeExpiredCases } from '../userData/retentionThunks';
 import { replaceUserData } from '../userData/userDataSlice';
 
@@ -27,6 +27,9 @@ export function loadUserData(): AppThunk<Promise<void>> {
     if (!result.success) {
       dispatch(setReadStatus(result.failure));
       return;
+    }
+    if (!selectIsStorageLoading(getState())) {
+      dispatch(showToast({ message: 'Saved data opened. Your saved rules now apply.' }));
     }
     dispatch(replaceUserData(result.data));
     dispatch(setReadStatus('ready'));

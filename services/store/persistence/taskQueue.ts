@@ -1,6 +1,7 @@
 export interface TaskQueue {
   /** Runs `task` after every earlier task has settled. */
   enqueue<Value>(task: () => Promise<Value>): Promise<Value>;
+  waitUntilIdle(): Promise<unknown>;
 }
 
 export function createTaskQueue(): TaskQueue {
@@ -11,5 +12,6 @@ export function createTaskQueue(): TaskQueue {
       lastTask = result;
       return result;
     },
+    waitUntilIdle: () => lastTask,
   };
 }

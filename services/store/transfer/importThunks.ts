@@ -5,7 +5,7 @@ import { type ImportMode, type ImportPlan, planImport } from '../../domain/impor
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import type { UserData } from '../../domain/userData';
 import { selectOpenCase } from '../calculator/calculatorSelectors';
-import { detachCase } from '../calculator/calculatorSlice';
+import { clearOpenCaseId } from '../calculator/calculatorSlice';
 import { commitUserData } from '../persistence/writeThunks';
 import type { AppThunk } from '../storeTypes';
 import { showToast } from '../toast/toastSlice';
@@ -17,7 +17,8 @@ async function readExportFile(file: PickedFile): Promise<Result<ExportFile>> {
     const sizeError = getFileSizeError(file.byteCount);
     return sizeError ? createFailure(sizeError) : parseExportFile(await file.readBytes());
   } finally {
-    file.deleteCachedCopy();
+    // A failure must not reject a valid file; the next launch or export clears the cache.
+    await file.deleteCachedCopy().catch(() => undefined);
   }
 }
 
@@ -53,14 +54,16 @@ export function confirmImport(
   { fileName, fileData }: PendingImport,
   mode: ImportMode,
 ): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { writeQueue }) => {
+    // The plan replaces all data, so it must include every change that is still being written.
+    await writeQueue.waitUntilIdle();
     const previousUpdatedAt = selectOpenCase(getState())?.updatedAt;
     const plan = dispatch(previewImport(fileData, mode));
     const result = await dispatch(commitUserData(replaceUserData(plan.data)));
     if (!result.success) return result;
 
     // Saving the calculator's older copy must not overwrite the imported one.
-    if (selectOpenCase(getState())?.updatedAt !== previousUpdatedAt) dispatch(detachCase());
+    if (selectOpenCase(getState())?.updatedAt !== previousUpdatedAt) dispatch(clearOpenCaseId());
     dispatch(showToast({ message: `Imported ${fileName}` }));
     return result;
   };

@@ -3,7 +3,13 @@ import { removeCase, upsertCase } from './userDataSlice';
 import type { Result } from '../../domain/result';
 import { applyRetention } from '../../domain/retention';
 import type { SavedCase } from '../../domain/savedCase';
-import { attachCase, loadCase, restoreCalculation } from '../calculator/calculatorSlice';
+import {
+  attachCase,
+  clearCalculation,
+  loadCase,
+  restoreCalculation,
+} from '../calculator/calculatorSlice';
+import { getAttachedCase } from '../calculator/calculatorState';
 import { selectCaseContent, selectHasUnsavedInput } from '../calculator/caseContentSelectors';
 import { commitUserData } from '../persistence/writeThunks';
 import type { AppThunk } from '../storeTypes';
@@ -44,7 +50,7 @@ export function saveCase(code: string, existingCase: SavedCase | null): AppThunk
   };
 }
 
-export function openCase(savedCase: SavedCase): AppThunk {
+export function loadCaseWithUndo(savedCase: SavedCase): AppThunk {
   return (dispatch, getState) => {
     const previousState = getState();
     dispatch(loadCase(savedCase));
@@ -52,15 +58,17 @@ export function openCase(savedCase: SavedCase): AppThunk {
       const undoAction = restoreCalculation(previousState.calculator);
       dispatch(showToast({ message: `Opened ${savedCase.code}`, undoAction }));
     } else {
-      // An earlier Undo would put the previous child's test date into this case.
+      // An earlier Undo would insert a row of the previous calculation into this case.
       dispatch(dismissToast());
     }
   };
 }
 
 export function deleteCase(savedCase: SavedCase): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const result = await dispatch(commitUserData(removeCase(savedCase.id)));
+    const isOpen = getAttachedCase(getState().calculator)?.id === savedCase.id;
+    if (result.success && isOpen) dispatch(clearCalculation());
     dispatch(showResultToast(result, `Deleted ${savedCase.code}`));
   };
 }

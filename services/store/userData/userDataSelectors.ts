@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortCasesByRecency } from '../../domain/caseList';
 import type { DateOrder } from '../../domain/dateFormat';
 import type { RulePreset } from '../../domain/rulePreset';
 import { pickRules } from '../../domain/rules';
-import { type SavedCase, sortCasesByRecency } from '../../domain/savedCase';
+import type { SavedCase } from '../../domain/savedCase';
 import type { Settings } from '../../domain/settings';
 import type { Template } from '../../domain/template';
 import type { UserData } from '../../domain/userData';
