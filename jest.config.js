@@ -9,11 +9,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,adapters,ui}/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
-    // Metro resolves this entry to its source. Babel does not find the worklets in the CommonJS build.
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
+
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ),

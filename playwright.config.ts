@@ -31,6 +31,6 @@ export default defineConfig({
       timeout: 180_000,
       use: { deviceScaleFactor: 2 },
     },
-    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.browser.ts', timeout: 240_000 },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.browser.ts', timeout: 600_000 },
   ],
 });

@@ -54,7 +54,9 @@ export function CasesScreen(): ReactNode {
         data={matches}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenContentStyle}
-        windowSize={5}
+        windowSize={3}
+        // Rows keep no state of their case, so index keys let a search reuse the mounted rows.
+        keyExtractor={(_savedCase, index) => String(index)}
         ItemSeparatorComponent={Divider}
         renderItem={({ item, index }) => (
           <CaseRow

@@ -17,11 +17,15 @@ export const isoDateSchema = z
   .string()
   .refine((text) => /^\d{4}-\d{2}-\d{2}$/.test(text) && getDateError(parseIsoDate(text)) === null);
 
-/** Accepts any UTC offset and outputs UTC with a four-digit year, so timestamps sort as strings. */
+const CANONICAL_TIMESTAMP_PATTERN = /^\d{4}-.*\.\d{3}Z$/;
+
+/** Accepts any UTC offset and outputs `toISOString()` form, so timestamps sort as strings. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString())
-  .refine((text) => /^\d{4}-/.test(text));
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) =>
+    CANONICAL_TIMESTAMP_PATTERN.test(text) ? text : new Date(text).toISOString(),
+  )
+  .regex(CANONICAL_TIMESTAMP_PATTERN);
 
 export const ruleFieldSchemas = {
   dayRule: z.enum(DAY_RULES),

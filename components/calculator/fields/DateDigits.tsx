@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SegmentDigits, SELECTION_RADIUS } from './SegmentDigits';
@@ -21,6 +21,23 @@ interface DateDigitsProps {
   fontSize: number;
 }
 
+const Separator = memo(function Separator({
+  fontSize,
+  isFilled,
+}: {
+  fontSize: number;
+  isFilled: boolean;
+}): ReactNode {
+  // Android ignores `pointerEvents` on text, so a view lets the tap through to the field.
+  return (
+    <View aria-hidden style={useStyles().separator}>
+      <FittedText fontSize={fontSize} weight="regular" color={isFilled ? 'text' : 'textSecondary'}>
+        /
+      </FittedText>
+    </View>
+  );
+});
+
 export function DateDigits({ input, cursor, dateOrder, fontSize }: DateDigitsProps): ReactNode {
   const styles = useStyles();
   const segments = SEGMENTS_BY_ORDER[dateOrder];
@@ -41,15 +58,7 @@ export function DateDigits({ input, cursor, dateOrder, fontSize }: DateDigitsPro
             isEditable={cursor !== null && !isDateInputEmpty(input)}
           />
           {segmentIndex < segments.length - 1 && (
-            <View aria-hidden style={styles.separator}>
-              <FittedText
-                fontSize={fontSize}
-                weight="regular"
-                color={isSegmentComplete(input, segment) ? 'text' : 'textSecondary'}
-              >
-                /
-              </FittedText>
-            </View>
+            <Separator fontSize={fontSize} isFilled={isSegmentComplete(input, segment)} />
           )}
         </Fragment>
       ))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { FieldCaption } from './FieldCaption';
 import { FITTED_FONT_SIZES } from '../../../constants/typography';
 import { formatLongDate, formatShortDate } from '../../../services/domain/dateFormat';
 import { formatSpokenDateInput } from '../../../services/domain/dateInput';
@@ -17,9 +18,7 @@ import {
 } from '../../../services/store/calculator/fieldSelectors';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
 import { selectDateOrder } from '../../../services/store/userData/userDataSelectors';
-import { AppText } from '../../ui/AppText';
 import { fitFontSize } from '../../ui/FittedText';
-import { ErrorText } from '../../ui/IconText';
 import { createStylesHook } from '../../ui/theme';
 import { type SecondaryAction, Touchable } from '../../ui/Touchable';
 import { useCalculatorLayout } from '../calculatorLayout';
@@ -77,33 +76,25 @@ export function DateField({
         style={StyleSheet.absoluteFill}
         pressedStyle={styles.pressed}
       />
-      {!isCompact && (
-        <View aria-hidden style={styles.caption}>
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
-        </View>
-      )}
+      {!isCompact && <FieldCaption text={label} />}
       <DateDigits
         input={input}
         cursor={cursor}
         dateOrder={dateOrder}
         fontSize={fitFontSize(WIDEST_DATE_TEXT, preferredSize, cardContentWidth)}
       />
-      <View aria-hidden style={styles.caption}>
-        {error === null ? (
-          <AppText variant="caption" color={isFuture ? 'warning' : 'textSecondary'}>
-            {isFuture ? `${echo} · future` : echo}
-          </AppText>
-        ) : (
-          <ErrorText>{error}</ErrorText>
-        )}
-      </View>
+      {error === null ? (
+        <FieldCaption
+          text={isFuture ? `${echo} · future` : echo}
+          color={isFuture ? 'warning' : 'textSecondary'}
+        />
+      ) : (
+        <FieldCaption text={error} color="danger" />
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  caption: { pointerEvents: 'none' },
   pressed: { backgroundColor: colors.accentMuted },
 }));

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_FORMAT_ID } from '../../domain/copyFormat';
 import { getRetainedCases } from '../../domain/retention';
@@ -21,7 +21,8 @@ export const userDataSlice = createSlice({
   name: 'userData',
   initialState: DEFAULT_USER_DATA,
   reducers: {
-    replaceUserData: (_state, action: PayloadAction<UserData>) => action.payload,
+    // A frozen root stops Immer from traversing every case.
+    replaceUserData: (_state, action: PayloadAction<UserData>) => freeze(action.payload),
     mergeSettings(state, action: PayloadAction<SettingsChange>) {
       Object.assign(state.settings, action.payload);
     },
