@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { browserAdapters } from './browser/browserAdapters';
 import { browserSheetPresentation } from './browser/browserSheetPresentation';
 import { emulateFontScale } from './browser/emulateFontScale';
+import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { AppProviders } from '../components/shell/AppProviders';
 import { SheetPresentationContext } from '../components/shell/SheetPresentationContext';
 import { deviceAdapters } from '../services/adapters/deviceAdapters';
@@ -33,7 +34,10 @@ function DevApp(): ReactNode {
   );
 }
 
-const fontScale = isBrowser && new URLSearchParams(window.location.search).get('fontScale');
-if (fontScale) emulateFontScale(Number(fontScale));
+if (isBrowser) {
+  suppressClickAfterDrag();
+  const fontScale = new URLSearchParams(window.location.search).get('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
+}
 
 registerRootComponent(DevApp);

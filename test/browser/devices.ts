@@ -8,10 +8,9 @@ function createDevice(width, height, insets) {
 
 export const PHONE = createDevice(390, 844, { top: 47, bottom: 34 });
 export const LANDSCAPE_PHONE = createDevice(844, 390, { left: 47, right: 47, bottom: 21 });
-export const SMALL_PHONE = createDevice(320, 568, { top: 20 });
 
 export const DEVICES = [
-  SMALL_PHONE,
+  createDevice(320, 568, { top: 20 }),
   createDevice(360, 800, { top: 28, bottom: 24 }),
   PHONE,
   createDevice(667, 375, {}),
