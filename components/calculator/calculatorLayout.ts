@@ -54,8 +54,8 @@ function getActionsPosition(
 }
 
 /** Keys grow with their labels, as long as the keypad leaves room for a result. */
-function getKeyHeight({ height, fontScale }: Viewport, isShort: boolean): number {
-  const baseHeight = Math.max(MIN_KEY_SIZE, height * 0.073);
+function getKeyHeight({ width, height, fontScale }: Viewport, isShort: boolean): number {
+  const baseHeight = Math.max(MIN_KEY_SIZE, Math.min(height * 0.073, width * 0.2));
   const preferredHeight = baseHeight * (1 + (fontScale - 1) / 4);
   const maxHeight = height * (isShort ? 0.16 : 0.106);
   return Math.round(Math.max(MIN_KEY_SIZE, Math.min(preferredHeight, maxHeight)));

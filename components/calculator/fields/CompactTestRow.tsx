@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../../services/store/hooks';
 import { Card } from '../../ui/Card';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { useCalculatorLayout } from '../calculatorLayout';
+import { CompactNote } from '../result/CompactNote';
 import { CompactResult } from '../result/CompactResult';
 import { ResultLinks } from '../result/ResultLinks';
 
@@ -42,6 +43,7 @@ function RowCard({
         />
         {!hasError && <CompactResult rowId={rowId} resultRef={resultRef} onCopy={revealResult} />}
       </View>
+      {!hasError && <CompactNote rowId={rowId} />}
       <ResultLinks rowId={rowId} color="textSecondary" stepsLabel="Working" />
     </Card>
   );
@@ -64,7 +66,7 @@ export const CompactTestRow = memo(function CompactTestRow({
 const styles = StyleSheet.create({
   swipeable: { borderRadius: RADII.card },
   card: { paddingTop: SPACING.sm },
-  inlineContent: { flexDirection: 'row', gap: SPACING.xs, marginBottom: -6 },
-  field: { justifyContent: 'center', paddingVertical: 2 },
+  inlineContent: { flexDirection: 'row', gap: SPACING.xs },
+  field: { justifyContent: 'center' },
   wideField: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,9 +20,9 @@ interface CompactResultProps {
   onCopy: () => void;
 }
 
-const DATE_FIELD_WIDTH = 130;
-// A corrected result has three lines. Reserving them keeps the row's height when it appears.
-const PRETERM_RESULT_HEIGHT = 66;
+const DATE_FIELD_WIDTH = 136;
+// A corrected result has two lines. Reserving them keeps the row's height when it appears.
+const PRETERM_RESULT_HEIGHT = 48;
 
 export const CompactResult = memo(function CompactResult({
   rowId,
@@ -34,7 +34,7 @@ export const CompactResult = memo(function CompactResult({
   const copyGestures = useCopyGestures(rowId, onCopy);
   const isPretermEnabled = useAppSelector(selectIsPretermEnabled);
 
-  const { hasResult, qualifier, note, spokenLabel } = rowResult;
+  const { hasResult, qualifier, spokenLabel } = rowResult;
   const dateWidth = isStacked ? 0 : DATE_FIELD_WIDTH * displayScale;
   return (
     <View
@@ -60,11 +60,6 @@ export const CompactResult = memo(function CompactResult({
           maxWidth={cardContentWidth - dateWidth - MIN_TARGET_SIZE - SPACING.md}
           color="accent"
         />
-        {note !== null && (
-          <AppText variant="caption" color="textSecondary" style={!isStacked && styles.inlineNote}>
-            {note}
-          </AppText>
-        )}
       </Touchable>
       <CopyButton {...copyGestures} size={MIN_TARGET_SIZE} disabled={!hasResult} />
     </View>
@@ -75,5 +70,4 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   result: { flex: 1, justifyContent: 'center' },
   inlineResult: { alignItems: 'flex-end' },
-  inlineNote: { textAlign: 'right' },
 });
