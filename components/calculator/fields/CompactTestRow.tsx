@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from './DateField';
-import { useCardState } from './useCardState';
+import { useTestCardState } from './useTestCardState';
 import { RADII, SPACING } from '../../../constants/spacing';
 import type { RowId } from '../../../services/store/calculator/calculatorState';
 import { removeTestRowWithUndo } from '../../../services/store/calculator/calculatorThunks';
@@ -25,7 +25,7 @@ function RowCard({
   onRemove,
 }: CompactTestRowProps & { onRemove: () => void }): ReactNode {
   const { cardPadding, isStacked } = useCalculatorLayout();
-  const { cardRef, resultRef, isFocused, hasError, revealResult } = useCardState(rowId);
+  const { cardRef, resultRef, isFocused, hasError, revealResult } = useTestCardState(rowId);
   return (
     <Card
       ref={cardRef}
