@@ -107,6 +107,14 @@ describe('an open case', () => {
     expect(adapters.storage.writeCount).toBe(0);
   });
 
+  it('takes a change from the rules sheet after its stored copy has expired', async () => {
+    adapters.clock.time += 90 * MILLISECONDS_PER_DAY;
+    await act(async () => adapters.lifecycle.emitForeground());
+    await pressButtons(/^Rules:/);
+    await selectOption('Drop');
+    expectText('Calendar · days dropped');
+  });
+
   it('is updated by Save', async () => {
     await addTestDate('01/01/2025');
     await pressButtons('Save case', 'Update case');

@@ -1,9 +1,9 @@
+import { mergeSettings, type SettingsChange } from './userDataSlice';
 import type { Rules } from '../../domain/rules';
-import { selectOpenCase } from '../calculator/calculatorSelectors';
 import { mergeCaseRules } from '../calculator/calculatorSlice';
+import { getAttachedCase } from '../calculator/calculatorState';
 import { persistUserData } from '../persistence/writeThunks';
 import type { AppThunk } from '../storeTypes';
-import { mergeSettings, type SettingsChange } from './userDataSlice';
 
 export function changeSettings(change: SettingsChange): AppThunk {
   return (dispatch) => {
@@ -23,7 +23,7 @@ export function changeSettingsRules(change: Partial<Rules>): AppThunk {
 /** Changes the open case's rules, or the settings when no case is open. */
 export function changeActiveRules(change: Partial<Rules>): AppThunk {
   return (dispatch, getState) => {
-    if (selectOpenCase(getState())) dispatch(mergeCaseRules(change));
+    if (getAttachedCase(getState().calculator)) dispatch(mergeCaseRules(change));
     else dispatch(changeSettings(change));
   };
 }
