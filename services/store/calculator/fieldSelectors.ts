@@ -9,11 +9,11 @@ import { type DateFieldId, type FieldId, isGestationField, type RowId } from './
 import { getFocusOrder, isFieldEmpty } from './fieldFocus';
 import { BEFORE_BIRTH_ERROR } from '../../domain/ageResult';
 import { formatSpokenResult } from '../../domain/ageText';
-import { countDaysBetween, getLocalDate } from '../../domain/calendarDate';
+import { countDaysBetween } from '../../domain/calendarDate';
 import type { Cursor } from '../../domain/dateEditing';
 import { parseGestationField } from '../../domain/gestationalAge';
 import { getInputError, type ParsedInput } from '../../domain/parsedInput';
-import { selectNow } from '../device/deviceSlice';
+import { selectToday } from '../device/deviceSlice';
 import type { RootState } from '../storeTypes';
 
 /** Returns a new array on each call; subscribe with `shallowEqual`. */
@@ -66,9 +66,7 @@ export function selectFieldAnnouncement(state: RootState, fieldId: FieldId): str
 
 export function selectIsFutureDate(state: RootState, fieldId: DateFieldId): boolean {
   const date = selectParsedDate(state, fieldId);
-  return (
-    date.status === 'valid' && countDaysBetween(getLocalDate(selectNow(state)), date.value) > 0
-  );
+  return date.status === 'valid' && countDaysBetween(selectToday(state), date.value) > 0;
 }
 
 export function selectHasInput({ calculator }: RootState): boolean {

@@ -1,5 +1,5 @@
 import type { ExportFormat } from '../../adapters/types';
-import { formatIsoDate, getLocalDate } from '../../domain/calendarDate';
+import { formatIsoDate } from '../../domain/calendarDate';
 import { serializeCasesCsv } from '../../domain/csvExport';
 import { serializeExportFile } from '../../domain/exportFile';
 import type { AppThunk } from '../storeTypes';
@@ -12,7 +12,7 @@ export function exportData(format: ExportFormat): AppThunk<Promise<void>> {
     await dispatch(purgeExpiredCases());
     const now = clock.getTime();
     const data = selectUserData(getState());
-    const name = `agemark-${formatIsoDate(getLocalDate(now))}.${format}`;
+    const name = `agemark-${formatIsoDate(clock.getToday())}.${format}`;
     const text = format === 'csv' ? serializeCasesCsv(data.cases) : serializeExportFile(data, now);
     try {
       await files.clearCache();
